@@ -1,0 +1,3 @@
+import type { Api } from '@pinecap/server/http/api.ts';
+
+export function registerPreviewMapRoutes(_api: Api): void {}

@@ -1,0 +1,27 @@
+/** A pinned DINOv2 checkpoint and the facts needed to build its ONNX graph. */
+export interface EncoderSpec {
+  repository: string;
+  revision: string;
+  sha256: string;
+  hiddenSize: number;
+  layerCount: number;
+  headCount: number;
+  /** Layers whose `mlp.fc2` input has outliers that int8 cannot represent. */
+  float32LayerIndexes: number[];
+  /** Layers whose class token and mean patch token the graph outputs. */
+  outputLayerIndexes: number[];
+}
+
+export const INPUT_SIZE = 224;
+export const PATCH_SIZE = 14;
+
+export const DINOV2_LARGE: EncoderSpec = {
+  repository: 'facebook/dinov2-large',
+  revision: '47b73eefe95e8d44ec3623f8890bd894b6ea2d6c',
+  sha256: '399fba97a95f22c36834418bc69373364a99af3a1153da1c0fb31db567c92e23',
+  hiddenSize: 1024,
+  layerCount: 24,
+  headCount: 16,
+  float32LayerIndexes: [22, 23],
+  outputLayerIndexes: [17, 19, 20, 21, 22, 23],
+};

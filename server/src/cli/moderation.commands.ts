@@ -1,0 +1,3 @@
+import type { Command } from 'commander';
+
+export function registerModerationCommands(_program: Command): void {}

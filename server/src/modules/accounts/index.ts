@@ -1,0 +1,12 @@
+import type { CoreDependencies } from '../../core-dependencies.ts';
+import type { ServerModule } from '../../server-module.ts';
+import { registerAccountsRoutes } from './accounts.routes.ts';
+import { AccountsService } from './accounts.service.ts';
+
+export { lockAccount } from './accounts.repository.ts';
+export { AccountsService };
+
+export function createAccountsModule(dependencies: CoreDependencies): ServerModule {
+  const accounts = new AccountsService(dependencies);
+  return { registerRoutes: (api) => registerAccountsRoutes(api, accounts) };
+}

@@ -1,0 +1,37 @@
+import type { ServerModule } from '../server-module.ts';
+import { createAccountsModule } from './accounts/index.ts';
+import { createAdsModule } from './ads/index.ts';
+import { type AlertsDependencies, createAlertsModule } from './alerts/index.ts';
+import { type AnalysesDependencies, createAnalysesModule } from './analyses/index.ts';
+import { createFindsModule } from './finds/index.ts';
+import { createFriendsModule } from './friends/index.ts';
+import { createPhotosModule } from './photos/index.ts';
+import { createPlacesModule } from './places/index.ts';
+import { createSpeciesModule } from './species/index.ts';
+import { createSpotsModule } from './spots/index.ts';
+import {
+  type SubscriptionsDependencies,
+  createSubscriptionsModule,
+} from './subscriptions/index.ts';
+import { createTerrainModule } from './terrain/index.ts';
+
+export type ServerDependencies = AlertsDependencies &
+  AnalysesDependencies &
+  SubscriptionsDependencies;
+
+export function createModules(dependencies: ServerDependencies): ServerModule[] {
+  return [
+    createAccountsModule(dependencies),
+    createAdsModule(dependencies),
+    createAlertsModule(dependencies),
+    createAnalysesModule(dependencies),
+    createFindsModule(dependencies),
+    createFriendsModule(dependencies),
+    createPhotosModule(dependencies),
+    createPlacesModule(dependencies),
+    createSpeciesModule(dependencies),
+    createSpotsModule(dependencies),
+    createSubscriptionsModule(dependencies),
+    createTerrainModule(dependencies),
+  ];
+}
