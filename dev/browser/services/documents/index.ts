@@ -1,0 +1,5 @@
+import type { DocumentService } from '@pinecap/mobile/shared/platform';
+
+export function createBrowserDocumentService(): DocumentService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationService } from '@pinecap/mobile/shared/platform';
+
+export function createBrowserLocationService(): LocationService {
+  return {};
+}

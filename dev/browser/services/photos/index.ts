@@ -1,0 +1,5 @@
+import type { PhotoService } from '@pinecap/mobile/shared/platform';
+
+export function createBrowserPhotoService(): PhotoService {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { AdProvider } from '@pinecap/mobile/shared/platform';
+
+export class FakeAdProvider implements AdProvider {}

@@ -1,0 +1,3 @@
+import type { Billing } from '@pinecap/mobile/shared/platform';
+
+export class FakeBilling implements Billing {}

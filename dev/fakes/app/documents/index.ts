@@ -1,0 +1,3 @@
+import type { DocumentService } from '@pinecap/mobile/shared/platform';
+
+export class FakeDocumentService implements DocumentService {}

@@ -1,0 +1,3 @@
+import type { Geocoder } from '@pinecap/mobile/shared/platform';
+
+export class FakeGeocoder implements Geocoder {}

@@ -1,0 +1,3 @@
+import type { MapService } from '@pinecap/mobile/shared/platform';
+
+export class FakeMapService implements MapService {}

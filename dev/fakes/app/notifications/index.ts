@@ -1,0 +1,3 @@
+import type { NotificationService } from '@pinecap/mobile/shared/platform';
+
+export class FakeNotificationService implements NotificationService {}

@@ -1,0 +1,1 @@
+export { App as AppWithTestLogins } from '@pinecap/mobile/app';

@@ -1,0 +1,3 @@
+export const alertsScreens = {
+  Conditions: () => null,
+};

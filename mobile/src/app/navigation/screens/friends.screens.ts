@@ -1,0 +1,5 @@
+export const friendsScreens = {
+  Finds: () => null,
+  Friends: () => null,
+  PostFind: () => null,
+};

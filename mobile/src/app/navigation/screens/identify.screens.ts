@@ -1,0 +1,4 @@
+export const identifyScreens = {
+  Result: () => null,
+  PoisoningHelp: () => null,
+};

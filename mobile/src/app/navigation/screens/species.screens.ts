@@ -1,0 +1,5 @@
+export const speciesScreens = {
+  SpeciesGuide: () => null,
+  Species: () => null,
+  SpeciesComparison: () => null,
+};

@@ -1,0 +1,5 @@
+export const spotsScreens = {
+  SpotEdit: () => null,
+  SpotDetail: () => null,
+  Go: () => null,
+};

@@ -1,0 +1,5 @@
+import type { MapService } from '@pinecap/mobile/shared/platform';
+
+export function createMapService(): MapService {
+  return {};
+}

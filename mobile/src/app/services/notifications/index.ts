@@ -1,0 +1,5 @@
+import type { NotificationService } from '@pinecap/mobile/shared/platform';
+
+export function createNotificationService(): NotificationService {
+  return {};
+}

@@ -1,0 +1,2 @@
+export const FriendsRow = () => null;
+export const useHasNewFriends = () => false;

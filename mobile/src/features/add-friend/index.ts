@@ -1,0 +1,2 @@
+export const InvitationListener = () => null;
+export const InvitationPrompt = () => null;

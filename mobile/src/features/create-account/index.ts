@@ -1,0 +1,1 @@
+export { CreateAccountForm } from './ui/CreateAccountForm';

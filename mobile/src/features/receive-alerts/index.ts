@@ -1,0 +1,2 @@
+export const AlertsSync = () => null;
+export const AlertsSettings = () => null;

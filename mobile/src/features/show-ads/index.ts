@@ -1,0 +1,2 @@
+export const AdBanner = () => null;
+export const FullScreenAdHost = () => null;

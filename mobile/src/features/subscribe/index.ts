@@ -1,0 +1,2 @@
+export const PurchaseSync = () => null;
+export const SubscriptionRow = () => null;

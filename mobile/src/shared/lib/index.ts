@@ -1,0 +1,3 @@
+export { normalizeSearchText } from './search-text';
+export { useLoadedValue } from './use-loaded-value';
+export { useRequiredContext } from './use-required-context';

@@ -1,0 +1,22 @@
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  '’': "'",
+};
+
+/** Lowercases `text`, removes its accents and collapses its white space. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæœøłđı’]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(/\s+/g, ' ')
+    .trim();
+}

@@ -1,0 +1,4 @@
+export type IdentifyRoutes = {
+  Result: { analysisId: string };
+  PoisoningHelp: undefined;
+};

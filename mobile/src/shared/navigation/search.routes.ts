@@ -1,0 +1,5 @@
+import type { Point } from '@pinecap/contracts/common';
+
+export type SearchRoutes = {
+  Search: { mapCenter: Point };
+};

@@ -1,0 +1,8 @@
+export { loadSession, saveCredentials } from './session-store';
+export {
+  CredentialsContext,
+  SessionProvider,
+  useAccountStorage,
+  useCredentials,
+  useSession,
+} from './SessionProvider';

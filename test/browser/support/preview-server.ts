@@ -1,0 +1,22 @@
+import fastifyStatic from '@fastify/static';
+import { fastify } from 'fastify';
+import { startServerProcess } from '../../support/server-process.ts';
+import { createTemporaryEnvironment } from '../../support/temporary-environment.ts';
+
+/** Serves the browser build in `buildDirectory`, beside a dev server on a temporary database. */
+export async function startPreview(buildDirectory: string) {
+  const environment = await createTemporaryEnvironment();
+  const server = await startServerProcess(
+    ['dev/server/main.ts', '--fake-identifier'],
+    environment.variables,
+  );
+  const staticServer = fastify().register(fastifyStatic, { root: buildDirectory });
+  return {
+    apiUrl: server.url,
+    previewUrl: await staticServer.listen({ host: '127.0.0.1', port: 0 }),
+    async stop() {
+      await Promise.all([staticServer.close(), server.stop()]);
+      await environment.remove();
+    },
+  };
+}
