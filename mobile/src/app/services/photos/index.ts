@@ -1,5 +1,42 @@
-import type { PhotoService } from '@pinecap/mobile/shared/platform';
+import type { PhotoService, StoredPhoto } from '@pinecap/mobile/shared/platform';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { encodeJpeg } from './encode-jpeg';
+
+/** iOS moves the app's directory on an update, so the path is resolved on each use. */
+function getPhotoDirectory(): Directory {
+  return new Directory(Paths.document, 'photos');
+}
+
+function getPhotoFile({ fileName }: StoredPhoto): File {
+  return new File(getPhotoDirectory(), fileName);
+}
+
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
 
 export function createPhotoService(): PhotoService {
-  return {};
+  return {
+    async pickFromLibrary() {
+      const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
+      return assets?.[0]?.uri ?? null;
+    },
+    async getPendingLibraryPhoto() {
+      const result = await getPendingResultAsync();
+      return result && 'assets' in result ? (result.assets?.[0]?.uri ?? null) : null;
+    },
+    async storePhoto(sourceUri) {
+      const cachedJpeg = new File(await encodeJpeg(sourceUri));
+      const photo = { fileName: `${randomUUID()}.jpg` };
+      getPhotoDirectory().create({ idempotent: true });
+      await cachedJpeg.move(getPhotoFile(photo));
+      return photo;
+    },
+    getPhotoUri: async (photo) => getPhotoFile(photo).uri,
+    readPhoto: (photo) => getPhotoFile(photo).arrayBuffer(),
+    deletePhoto: async (photo) => deleteIfExists(getPhotoFile(photo)),
+    deleteAllPhotos: async () => deleteIfExists(getPhotoDirectory()),
+  };
 }
