@@ -1,4 +1,7 @@
+import { CameraScreen } from '@pinecap/mobile/screens/camera';
+
 export const identifyScreens = {
+  Camera: CameraScreen,
   Result: () => null,
   PoisoningHelp: () => null,
 };

@@ -1,0 +1,2 @@
+export { useHasCamera } from './model/use-has-camera';
+export { StoredPhotoImage } from './ui/StoredPhotoImage';

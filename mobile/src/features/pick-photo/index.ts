@@ -1,0 +1,2 @@
+export { PhotoCapture } from './ui/PhotoCapture';
+export { PhotoPicker } from './ui/PhotoPicker';
