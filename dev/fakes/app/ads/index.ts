@@ -1,3 +1,1 @@
-import type { AdProvider } from '@pinecap/mobile/shared/platform';
-
-export class FakeAdProvider implements AdProvider {}
+export { FakeAdProvider, PREVIEW_AD_OPTIONS } from './FakeAdProvider';

@@ -1,2 +1,5 @@
-export const AdBanner = () => null;
-export const FullScreenAdHost = () => null;
+export type { AdOutcome } from './model/full-screen-ad';
+export { usePlayVideoAd } from './model/use-play-video-ad';
+export { AdBanner } from './ui/AdBanner';
+export { FullScreenAdHost } from './ui/FullScreenAdHost';
+export { LaunchCounter } from './ui/LaunchCounter';
