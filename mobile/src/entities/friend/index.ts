@@ -1,2 +1,2 @@
-export const FriendsRow = () => null;
-export const useHasNewFriends = () => false;
+export { useFriendSpots, useHasNewFriends } from './api/friend.queries';
+export { FriendsRow } from './ui/FriendsRow';

@@ -1,5 +1,8 @@
 export const friendsScreens = {
+  BlockedAccounts: () => null,
   Finds: () => null,
+  Friend: () => null,
   Friends: () => null,
   PostFind: () => null,
+  SharedSpot: () => null,
 };

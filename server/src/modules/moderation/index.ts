@@ -1,0 +1,6 @@
+import type { CoreDependencies } from '../../core-dependencies.ts';
+import type { ServerModule } from '../../server-module.ts';
+
+export function createModerationModule(_dependencies: CoreDependencies): ServerModule {
+  return {};
+}
