@@ -11,6 +11,7 @@ const CACHE_NAME = 'photos';
 export function createBrowserPhotoService(): PhotoService {
   return {
     pickFromLibrary: openFileChooser,
+    isResumingFromPicker: async () => false,
     getPendingLibraryPhoto: async () => null,
     async storePhoto(sourceUri) {
       const jpeg = await encodeJpeg(await (await fetch(sourceUri)).blob());

@@ -7,18 +7,24 @@ const JPEG_URI_PREFIX = 'data:image/jpeg;base64,';
 export class FakePhotoService implements PhotoService {
   /** What the user chooses in the picker. Null cancels it. */
   libraryPhotoUri: string | null = SAMPLE_PHOTO_URI;
+  /** Set before a launch to simulate Android destroying the app behind the picker. */
   pendingLibraryPhotoUri: string | null = null;
   readonly uriByFileName = new Map<string, string>();
+  private consumedPendingUri: string | null = null;
   private nextFileNumber = 1;
 
   async pickFromLibrary() {
     return this.libraryPhotoUri;
   }
 
+  async isResumingFromPicker() {
+    return this.pendingLibraryPhotoUri !== null;
+  }
+
   async getPendingLibraryPhoto() {
-    const uri = this.pendingLibraryPhotoUri;
-    this.pendingLibraryPhotoUri = null;
-    return uri;
+    if (this.pendingLibraryPhotoUri === this.consumedPendingUri) return null;
+    this.consumedPendingUri = this.pendingLibraryPhotoUri;
+    return this.pendingLibraryPhotoUri;
   }
 
   async storePhoto(sourceUri: string) {

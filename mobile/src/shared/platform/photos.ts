@@ -10,7 +10,9 @@ export interface StoredPhoto {
 export interface PhotoService {
   /** Opens the system's photo picker. Resolves to a temporary URI, or null when cancelled. */
   pickFromLibrary(): Promise<string | null>;
-  /** Returns, once, the selection of a picker during which Android destroyed the app. */
+  /** True when this process started because Android destroyed the app behind the picker. */
+  isResumingFromPicker(): Promise<boolean>;
+  /** Returns the photo that was chosen in that picker. Later calls return null. */
   getPendingLibraryPhoto(): Promise<string | null>;
   /**
    * Stores the image at `sourceUri` as an upright, resized JPEG without metadata, outside the cache.

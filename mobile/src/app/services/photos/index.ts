@@ -18,13 +18,19 @@ function deleteIfExists(entry: File | Directory): void {
 }
 
 export function createPhotoService(): PhotoService {
+  // The native module returns a pending result only once.
+  const pendingResult = getPendingResultAsync().catch(() => null);
+  let isPendingResultConsumed = false;
   return {
     async pickFromLibrary() {
       const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
       return assets?.[0]?.uri ?? null;
     },
+    isResumingFromPicker: async () => Boolean(await pendingResult),
     async getPendingLibraryPhoto() {
-      const result = await getPendingResultAsync();
+      if (isPendingResultConsumed) return null;
+      isPendingResultConsumed = true;
+      const result = await pendingResult;
       return result && 'assets' in result ? (result.assets?.[0]?.uri ?? null) : null;
     },
     async storePhoto(sourceUri) {
