@@ -13,6 +13,7 @@ export interface TemporaryEnvironment {
     DATABASE_URL: string;
     DATA_DIRECTORY: string;
     RATE_LIMIT_MULTIPLIER: string;
+    BUNDLED_GAZETTEER: string;
     LOG_LEVEL: string;
   };
   remove: () => Promise<void>;
@@ -31,6 +32,7 @@ export async function createTemporaryEnvironment(): Promise<TemporaryEnvironment
       DATABASE_URL: databaseUrl,
       DATA_DIRECTORY: dataDirectory,
       RATE_LIMIT_MULTIPLIER: '10000',
+      BUNDLED_GAZETTEER: 'mountains',
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     },
     async remove() {

@@ -7,6 +7,7 @@ import { createFindsModule } from './finds/index.ts';
 import { createFriendsModule } from './friends/index.ts';
 import { createPhotosModule } from './photos/index.ts';
 import { createPlacesModule } from './places/index.ts';
+import { createRecoveryModule } from './recovery/index.ts';
 import { createSpeciesModule } from './species/index.ts';
 import { createSpotsModule } from './spots/index.ts';
 import {
@@ -29,6 +30,7 @@ export function createModules(dependencies: ServerDependencies): ServerModule[] 
     createFriendsModule(dependencies),
     createPhotosModule(dependencies),
     createPlacesModule(dependencies),
+    createRecoveryModule(dependencies),
     createSpeciesModule(dependencies),
     createSpotsModule(dependencies),
     createSubscriptionsModule(dependencies),

@@ -1,7 +1,14 @@
 import { CreateAccountForm } from '@pinecap/mobile/features/create-account';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
+import { useAppNavigation } from '@pinecap/mobile/shared/navigation';
 import { spacing } from '@pinecap/mobile/shared/theme';
-import { ForestScene, Text, useBottomInset } from '@pinecap/mobile/shared/ui';
+import {
+  ForestScene,
+  Text,
+  TextButton,
+  useBottomInset,
+  useIsLargeText,
+} from '@pinecap/mobile/shared/ui';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -12,7 +19,9 @@ const KEYBOARD_OFFSET = 140;
 
 export function OnboardingScreen() {
   const { t } = useTranslation(['account', 'common']);
+  const navigation = useAppNavigation();
   const { height } = useWindowDimensions();
+  const freeHeight = useIsLargeText() ? 0 : height - FORM_HEIGHT;
   const bottomInset = useBottomInset();
   return (
     <KeyboardAwareScrollView
@@ -20,7 +29,7 @@ export function OnboardingScreen() {
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
     >
-      <ForestScene height={Math.max(MIN_SCENE_HEIGHT, height - FORM_HEIGHT)} />
+      <ForestScene height={Math.max(MIN_SCENE_HEIGHT, freeHeight)} />
       <View style={[styles.content, { paddingBottom: bottomInset + spacing.sm }]}>
         <Text role="heading" variant="display">
           {t('common:appName')}
@@ -32,6 +41,10 @@ export function OnboardingScreen() {
         <Text variant="caption" color="textSecondary" align="center">
           {t('common:standingNotice')}
         </Text>
+        <TextButton
+          label={t('recover.link')}
+          onPress={() => navigation.navigate('RecoverAccount')}
+        />
       </View>
     </KeyboardAwareScrollView>
   );

@@ -5,7 +5,7 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { AccountRoutes } from './account.routes';
+import type { AccountRoutes, SignInRoutes } from './account.routes';
 import type { AlertsRoutes } from './alerts.routes';
 import type { FriendsRoutes } from './friends.routes';
 import type { IdentifyRoutes } from './identify.routes';
@@ -14,7 +14,7 @@ import type { SpeciesRoutes } from './species.routes';
 import type { MapTarget, SpotsRoutes } from './spots.routes';
 import type { SubscriptionRoutes } from './subscription.routes';
 
-export type { MapTarget };
+export type { MapTarget, SignInRoutes };
 
 export type TabRoutes = {
   Map: { target?: MapTarget } | undefined;
@@ -33,7 +33,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   SubscriptionRoutes;
 
 export function useAppNavigation() {
-  return useNavigation<NativeStackNavigationProp<RootRoutes>>();
+  return useNavigation<NativeStackNavigationProp<RootRoutes & SignInRoutes>>();
 }
 
 type AllRoutes = RootRoutes & TabRoutes;

@@ -1,3 +1,4 @@
+import { about } from './about';
 import { account } from './account';
 import { ads } from './ads';
 import { alerts } from './alerts';
@@ -13,6 +14,7 @@ import { spots } from './spots';
 import { subscription } from './subscription';
 
 export const en = {
+  about,
   account,
   ads,
   alerts,

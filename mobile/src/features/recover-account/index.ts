@@ -1,0 +1,3 @@
+export { RecoverAccountForm } from './ui/RecoverAccountForm';
+export { RecoveryCodeSetup } from './ui/RecoveryCodeSetup';
+export { RecoverySuggestion } from './ui/RecoverySuggestion';

@@ -1,0 +1,1 @@
+export { CreditsScreen, PrivacyScreen, TermsScreen } from './AboutScreens';

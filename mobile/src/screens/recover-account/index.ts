@@ -1,0 +1,1 @@
+export { RecoverAccountScreen } from './RecoverAccountScreen';
