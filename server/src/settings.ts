@@ -30,6 +30,7 @@ const settingsSchema = z
     ROLE: z.enum(['api', 'worker', 'all']).default('all'),
     TRUSTED_PROXIES: z.string().optional(),
     RATE_LIMIT_MULTIPLIER: z.coerce.number().int().min(1).default(1),
+    BUNDLED_GAZETTEER: z.enum(['full', 'mountains']).default('full'),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   })
   .transform((values) => ({
@@ -41,6 +42,7 @@ const settingsSchema = z
     role: values.ROLE,
     trustedProxies: values.TRUSTED_PROXIES,
     rateLimitMultiplier: values.RATE_LIMIT_MULTIPLIER,
+    bundledGazetteer: values.BUNDLED_GAZETTEER,
     logLevel: values.LOG_LEVEL,
   }));
 

@@ -2,7 +2,7 @@ import { createGeocoder } from '@pinecap/mobile/app/services/geocoder';
 import { createApiClient } from '@pinecap/mobile/shared/api';
 import type { AppServices } from '@pinecap/mobile/shared/platform';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { FakeAdProvider } from '../../fakes/app/ads';
+import { FakeAdProvider, PREVIEW_AD_OPTIONS } from '../../fakes/app/ads';
 import { FakeBilling } from '../../fakes/app/billing';
 import { FakeNotificationService } from '../../fakes/app/notifications';
 import { createBrowserCameraService } from './camera';
@@ -17,7 +17,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
   const api = createApiClient(apiUrl);
   return {
     api,
-    ads: new FakeAdProvider(),
+    ads: new FakeAdProvider(PREVIEW_AD_OPTIONS),
     billing: new FakeBilling(),
     camera: createBrowserCameraService(),
     documents: createBrowserDocumentService(),

@@ -1,4 +1,5 @@
 import { InvitationListener } from '@pinecap/mobile/features/add-friend';
+import { LaunchCounter } from '@pinecap/mobile/features/show-ads';
 import { type AppServices, ServicesContext } from '@pinecap/mobile/shared/platform';
 import { useColors } from '@pinecap/mobile/shared/theme';
 import { ToastHost } from '@pinecap/mobile/shared/ui';
@@ -23,6 +24,7 @@ export function App({ services }: { services: AppServices }) {
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <DeviceProviders>
                 <InvitationListener />
+                <LaunchCounter />
                 <OfflineFrame>
                   <SessionRouter />
                 </OfflineFrame>

@@ -5,9 +5,11 @@ import { type AlertsDependencies, createAlertsModule } from './alerts/index.ts';
 import { type AnalysesDependencies, createAnalysesModule } from './analyses/index.ts';
 import { createFindsModule } from './finds/index.ts';
 import { createFriendsModule } from './friends/index.ts';
+import { createModerationModule } from './moderation/index.ts';
 import { createPhotosModule } from './photos/index.ts';
 import { createPlacesModule } from './places/index.ts';
 import { createRecoveryModule } from './recovery/index.ts';
+import { createSharedSpotsModule } from './shared-spots/index.ts';
 import { createSpeciesModule } from './species/index.ts';
 import { createSpotsModule } from './spots/index.ts';
 import {
@@ -28,9 +30,11 @@ export function createModules(dependencies: ServerDependencies): ServerModule[] 
     createAnalysesModule(dependencies),
     createFindsModule(dependencies),
     createFriendsModule(dependencies),
+    createModerationModule(dependencies),
     createPhotosModule(dependencies),
     createPlacesModule(dependencies),
     createRecoveryModule(dependencies),
+    createSharedSpotsModule(dependencies),
     createSpeciesModule(dependencies),
     createSpotsModule(dependencies),
     createSubscriptionsModule(dependencies),

@@ -4,6 +4,8 @@ import { useSyncExternalStore } from 'react';
 import { isTransientError } from './api-client';
 
 const STALE_TIME_MS = 30_000;
+/** At 3 bytes a character, this stays under the 2 MB row that Android can read back. */
+const MAX_PERSISTED_LENGTH = 600_000;
 
 /** Spread into the options of a query whose data must be readable offline after a restart. */
 export const persistedQueryOptions = { meta: { isPersisted: true }, gcTime: Infinity };
@@ -35,7 +37,8 @@ export async function loadQueryClient(accountStorage: ScopedStorage): Promise<Qu
     if (!meta?.isPersisted) return;
     if (event.type === 'removed') void storage.removeValue(queryHash);
     if (event.type === 'updated' && event.action.type === 'success') {
-      void storage.writeValue(queryHash, { meta, queryHash, queryKey, state });
+      if (JSON.stringify(state).length > MAX_PERSISTED_LENGTH) void storage.removeValue(queryHash);
+      else void storage.writeValue(queryHash, { meta, queryHash, queryKey, state });
     }
   });
   return queryClient;
