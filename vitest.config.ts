@@ -11,15 +11,15 @@ export default defineConfig({
           hookTimeout: 120_000,
         },
       },
-      {
+      ...['reference', 'release'].map((name) => ({
         test: {
-          name: 'reference',
-          include: ['test/reference/**/*.test.ts'],
+          name,
+          include: [`test/${name}/**/*.test.ts`],
           fileParallelism: false,
           testTimeout: 45 * 60_000,
           hookTimeout: 45 * 60_000,
         },
-      },
+      })),
     ],
   },
 });
