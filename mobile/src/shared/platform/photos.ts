@@ -7,6 +7,8 @@ export interface StoredPhoto {
   fileName: string;
 }
 
+export type PhotoSource = 'camera' | 'library';
+
 export interface PhotoService {
   /** Opens the system's photo picker. Resolves to a temporary URI, or null when cancelled. */
   pickFromLibrary(): Promise<string | null>;

@@ -1,7 +1,7 @@
 import { useHasCamera } from '@pinecap/mobile/entities/photo';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useAppNavigation } from '@pinecap/mobile/shared/navigation';
-import { type StoredPhoto, useServices } from '@pinecap/mobile/shared/platform';
+import { type PhotoSource, type StoredPhoto, useServices } from '@pinecap/mobile/shared/platform';
 import { Button, ButtonRow, Notice } from '@pinecap/mobile/shared/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useId, useState } from 'react';
@@ -11,7 +11,7 @@ interface PhotoPickerProps {
   /** Shown over the viewfinder. The default is "Show cap, gills and stem". */
   tip?: string;
   /** Receives the resized photo. The caller deletes it when it is no longer needed. */
-  onPhoto: (photo: StoredPhoto) => void;
+  onPhoto: (photo: StoredPhoto, source: PhotoSource) => void;
 }
 
 /** The Camera and Library buttons, with the reason when either cannot deliver a photo. */
@@ -23,7 +23,10 @@ export function PhotoPicker({ tip, onPhoto }: PhotoPickerProps) {
   const pickerId = useId();
   const [error, setError] = useState<'cameraDenied' | 'unreadablePhoto' | null>(null);
 
-  useEffect(() => subscribeToCapturedPhoto(pickerId, onPhoto), [pickerId, onPhoto]);
+  useEffect(
+    () => subscribeToCapturedPhoto(pickerId, (photo) => onPhoto(photo, 'camera')),
+    [pickerId, onPhoto],
+  );
 
   const openCamera = useMutation({
     mutationFn: () => camera.requestPermission(),
@@ -42,7 +45,7 @@ export function PhotoPicker({ tip, onPhoto }: PhotoPickerProps) {
     },
     onMutate: () => setError(null),
     onSuccess(photo) {
-      if (photo) onPhoto(photo);
+      if (photo) onPhoto(photo, 'library');
     },
     onError: () => setError('unreadablePhoto'),
   });
