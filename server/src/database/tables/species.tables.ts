@@ -1,1 +1,9 @@
-export interface SpeciesTables {}
+export interface SpeciesTables {
+  speciesPhotos: {
+    scientific: string;
+    id: string;
+    author: string;
+    license: string;
+    origin: string | null;
+  };
+}
