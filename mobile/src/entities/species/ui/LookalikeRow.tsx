@@ -1,0 +1,61 @@
+import type { Edibility } from '@pinecap/contracts/species';
+import { spacing } from '@pinecap/mobile/shared/theme';
+import { Text, Touchable, useIsLargeText } from '@pinecap/mobile/shared/ui';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { DangerFlag } from './DangerFlag';
+import { PhotoCredit } from './PhotoCredit';
+import { SpeciesImage } from './SpeciesImage';
+
+interface LookalikeRowProps {
+  species: { scientific: string; common: string; edibility: Edibility };
+  /** Shown under the names, for example how to tell the species from another. */
+  description?: string | null;
+  trailing?: ReactNode;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A species' picture, names and danger flag. It has no background, so that it fits any card. */
+export function LookalikeRow({
+  species,
+  description,
+  trailing,
+  onPress,
+  style,
+}: LookalikeRowProps) {
+  const isLargeText = useIsLargeText();
+  return (
+    <Touchable onPress={() => onPress()} style={[isLargeText ? styles.column : styles.row, style]}>
+      <SpeciesImage scientific={species.scientific} size={56} />
+      <View style={!isLargeText && styles.texts}>
+        <View style={styles.title}>
+          <Text variant="label" style={styles.name}>
+            {species.common}
+          </Text>
+          <DangerFlag edibility={species.edibility} />
+        </View>
+        <Text variant="scientific" color="textSecondary">
+          {species.scientific}
+        </Text>
+        {Boolean(description) && <Text variant="caption">{description}</Text>}
+        <PhotoCredit scientific={species.scientific} />
+      </View>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spacing.xs },
+  texts: { flex: 1, justifyContent: 'center' },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
+});
