@@ -1,0 +1,1 @@
+export { IS_ON_WALL, selectVisibleFinds, selectVisibleSpots } from './visibility.repository.ts';
