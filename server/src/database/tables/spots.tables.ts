@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 
 export interface SpotsTables {
   spots: {
@@ -11,7 +11,15 @@ export interface SpotsTables {
     source: 'gps' | 'map';
     sharedFriends: Generated<boolean>;
     onWall: Generated<boolean>;
+    /** A bigint, which the driver returns as a string. */
+    revision: ColumnType<string, number | undefined, number>;
     createdAt: Generated<Date>;
     updatedAt: Generated<Date>;
+  };
+  spotTombstones: {
+    ownerId: string;
+    spotId: string;
+    /** False when the delete request arrived before any request that created the spot. */
+    wasStored: boolean;
   };
 }
