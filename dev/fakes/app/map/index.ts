@@ -1,3 +1,1 @@
-import type { MapService } from '@pinecap/mobile/shared/platform';
-
-export class FakeMapService implements MapService {}
+export { FakeMapService } from './FakeMapService';

@@ -1,5 +1,6 @@
 import type { MapService } from '@pinecap/mobile/shared/platform';
+import { GoogleMapView } from './GoogleMapView';
 
 export function createMapService(): MapService {
-  return {};
+  return { MapView: GoogleMapView };
 }

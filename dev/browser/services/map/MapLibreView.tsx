@@ -1,0 +1,74 @@
+import type { Point } from '@pinecap/contracts/common';
+import type { MapCamera, MapViewProps } from '@pinecap/mobile/shared/platform';
+import type { Map as MapLibreMap } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { convertToCameraOptions, readCamera } from './camera';
+import { buildMapStyle, LAND_COLOR } from './map-style';
+import { MapLibreMarker, UserPositionMarker } from './MapLibreMarker';
+import { addPressGestures } from './press-gestures';
+
+interface MapLibreViewProps extends MapViewProps {
+  apiUrl: string;
+  isLibraryLoaded: boolean;
+}
+
+export function MapLibreView({ ref, apiUrl, isLibraryLoaded, ...props }: MapLibreViewProps) {
+  const { tileLayers = [], markers = [], line, padding: { top = 0, bottom = 0 } = {} } = props;
+  const containerRef = useRef<HTMLDivElement>(null);
+  const deferredCamera = useRef<Partial<MapCamera>>({});
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+  // Terrain is slow to draw and invisible from straight above.
+  const [hasTerrain, setHasTerrain] = useState(props.initialCamera.pitch > 0);
+  const styleJson = JSON.stringify(buildMapStyle({ apiUrl, tileLayers, line, hasTerrain }));
+
+  const handleMove = useEffectEvent(() => props.onCameraMove?.());
+  const handleIdle = useEffectEvent((camera: MapCamera) => {
+    setHasTerrain(camera.pitch > 0);
+    props.onCameraIdle?.(camera);
+  });
+  const handlePress = useEffectEvent(() => props.onPress?.());
+  const handleLongPress = useEffectEvent((point: Point) => props.onLongPress?.(point));
+  const createMap = useEffectEvent((container: HTMLElement) => {
+    const newMap = new window.maplibre.Map({
+      ...convertToCameraOptions(props.initialCamera),
+      container,
+      style: JSON.parse(styleJson),
+      interactive: props.isInteractive ?? true,
+      attributionControl: false,
+      maxZoom: 19,
+      locale: { 'Map.Title': props.label },
+    });
+    return newMap.setPadding({ top, bottom });
+  });
+
+  useEffect(() => {
+    if (!isLibraryLoaded || !containerRef.current) return;
+    const newMap = createMap(containerRef.current);
+    newMap.on('move', () => handleMove());
+    newMap.on('moveend', () => handleIdle(readCamera(newMap)));
+    newMap.once('style.load', () => setMap(newMap));
+    addPressGestures(
+      newMap,
+      () => handlePress(),
+      (point) => handleLongPress(point),
+    );
+    return () => newMap.remove();
+  }, [isLibraryLoaded]);
+
+  useEffect(() => void map?.setStyle(JSON.parse(styleJson)), [map, styleJson]);
+  useEffect(() => void map?.setPadding({ top, bottom }), [map, top, bottom]);
+  useEffect(() => void map?.jumpTo(convertToCameraOptions(deferredCamera.current)), [map]);
+  useImperativeHandle(ref, () => ({
+    moveCamera(camera) {
+      if (map) map.easeTo(convertToCameraOptions(camera));
+      else deferredCamera.current = { ...deferredCamera.current, ...camera };
+    },
+  }));
+
+  return (
+    <div ref={containerRef} style={{ position: 'absolute', inset: 0, background: LAND_COLOR }}>
+      {map && props.showsUserPosition && <UserPositionMarker map={map} />}
+      {map && markers.map(({ id, ...marker }) => <MapLibreMarker key={id} map={map} {...marker} />)}
+    </div>
+  );
+}

@@ -1,0 +1,116 @@
+import type { MapCamera, MapTileLayer, MapViewProps } from '@pinecap/mobile/shared/platform';
+import { useColors } from '@pinecap/mobile/shared/theme';
+import { Paths } from 'expo-file-system';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import NativeMapView, { Polyline, PROVIDER_GOOGLE, UrlTile } from 'react-native-maps';
+import {
+  convertToLatLng,
+  convertToMapCamera,
+  convertToNativeCamera,
+  convertToPoint,
+} from './conversions';
+import { GoogleMapMarker, MARKER_Z_INDEX } from './GoogleMapMarker';
+
+const ANIMATION_OPTIONS = { duration: 500 };
+const TILE_SIZE_PIXELS = 512;
+const TILE_CACHE_MAX_AGE_SECONDS = 24 * 3600;
+
+export function GoogleMapView({
+  ref,
+  label,
+  initialCamera,
+  tileLayers = [],
+  markers = [],
+  line,
+  showsUserPosition = false,
+  padding,
+  isInteractive = true,
+  onCameraMove,
+  onCameraIdle,
+  onPress,
+  onLongPress,
+}: MapViewProps) {
+  const colors = useColors();
+  const mapRef = useRef<NativeMapView>(null);
+  const deferredCamera = useRef<Partial<MapCamera> | null>(null);
+  const [isReady, setIsReady] = useState(false);
+
+  useImperativeHandle(ref, () => ({
+    moveCamera(camera) {
+      if (isReady) mapRef.current?.animateCamera(convertToNativeCamera(camera), ANIMATION_OPTIONS);
+      else deferredCamera.current = { ...deferredCamera.current, ...camera };
+    },
+  }));
+  useEffect(() => {
+    if (isReady && deferredCamera.current)
+      mapRef.current?.setCamera(convertToNativeCamera(deferredCamera.current));
+  }, [isReady]);
+
+  // The event carries a region, which has no pitch or heading.
+  async function reportCamera() {
+    const camera = await mapRef.current?.getCamera().catch(() => undefined);
+    if (camera) onCameraIdle?.(convertToMapCamera(camera));
+  }
+
+  return (
+    <NativeMapView
+      ref={mapRef}
+      accessibilityLabel={label}
+      provider={PROVIDER_GOOGLE}
+      mapType="satellite"
+      initialCamera={{ ...initialCamera, center: convertToLatLng(initialCamera.center) }}
+      mapPadding={{ top: 0, bottom: 0, left: 0, right: 0, ...padding }}
+      showsUserLocation={showsUserPosition}
+      showsMyLocationButton={false}
+      showsCompass={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={isInteractive}
+      pitchEnabled={isInteractive}
+      onMapReady={() => setIsReady(true)}
+      onRegionChange={() => onCameraMove?.()}
+      onRegionChangeComplete={reportCamera}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press') onPress?.();
+      }}
+      onLongPress={({ nativeEvent }) => onLongPress?.(convertToPoint(nativeEvent.coordinate))}
+      style={StyleSheet.absoluteFill}
+    >
+      {tileLayers.map((layer, index) => (
+        // A native tile overlay ignores a new URL, so the key remounts it.
+        <TileLayer key={layer.urlTemplate} layer={layer} zIndex={index} />
+      ))}
+      {line && (
+        <Polyline
+          geodesic
+          coordinates={line.map(convertToLatLng)}
+          strokeColor={colors.onMedia}
+          strokeWidth={4}
+          // Google's iOS SDK measures dashes in metres, so the line is solid there.
+          lineDashPattern={Platform.OS === 'android' ? [1, 16] : undefined}
+          zIndex={MARKER_Z_INDEX - 1}
+        />
+      )}
+      {markers.map((marker) => (
+        <GoogleMapMarker key={marker.id} {...marker} />
+      ))}
+    </NativeMapView>
+  );
+}
+
+function TileLayer({ layer, zIndex }: { layer: MapTileLayer; zIndex: number }) {
+  return (
+    <UrlTile
+      urlTemplate={layer.urlTemplate}
+      minimumZ={layer.minZoom}
+      maximumZ={layer.maxZoom}
+      tileSize={TILE_SIZE_PIXELS}
+      tileCachePath={Paths.join(Paths.cache, 'tiles', layer.id)}
+      tileCacheMaxAge={TILE_CACHE_MAX_AGE_SECONDS}
+      zIndex={zIndex}
+    />
+  );
+}
