@@ -1,0 +1,1 @@
+export { DeleteAnalysisSheet } from './ui/DeleteAnalysisSheet';
