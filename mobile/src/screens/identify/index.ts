@@ -1,1 +1,1 @@
-export const IdentifyScreen = () => null;
+export { IdentifyScreen } from './IdentifyScreen';

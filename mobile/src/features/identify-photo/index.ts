@@ -1,0 +1,4 @@
+export { useSavePhoto, useSaveRecoveredPhoto } from './model/use-save-photo';
+export { useViewedSubmission } from './model/use-viewed-submission';
+export { AnalysisProgress } from './ui/AnalysisProgress';
+export { WaitingPhotos } from './ui/WaitingPhotos';

@@ -1,0 +1,2 @@
+export { AddPhotoScreen } from './AddPhotoScreen';
+export { ResultScreen } from './ResultScreen';
