@@ -5,12 +5,18 @@ import { loadAdWithTimeout } from './load-ad';
 
 /**
  * Returns a function that plays the video ad over the whole app, for free and Pro users alike.
- * Its promise never rejects. The video pauses while the app is in the background.
+ * Its promise never rejects. The video pauses while the app is in the background, and is not shown
+ * when `signal` aborts while it loads.
  */
-export function usePlayVideoAd(): () => Promise<AdOutcome> {
+export function usePlayVideoAd() {
   const { ads } = useServices();
-  return useCallback(async () => {
-    const ad = await loadAdWithTimeout(ads, 'video');
-    return ad ? presentAd(ad) : 'failed';
-  }, [ads]);
+  return useCallback(
+    async (signal?: AbortSignal): Promise<AdOutcome> => {
+      const ad = await loadAdWithTimeout(ads, 'video');
+      if (ad && !signal?.aborted) return presentAd(ad);
+      ad?.release();
+      return 'failed';
+    },
+    [ads],
+  );
 }
