@@ -56,7 +56,7 @@ const drawingSchema = z.strictObject({
     'ear',
     'cushion',
     'icicles',
-    'leaf',
+    'truffle',
   ]),
   pattern: z.enum(['plain', 'warts', 'scales', 'zones', 'streaks']),
   capColor: colorSchema,
