@@ -3,6 +3,7 @@ import { createAccountsModule } from './accounts/index.ts';
 import { createAdsModule } from './ads/index.ts';
 import { type AlertsDependencies, createAlertsModule } from './alerts/index.ts';
 import { type AnalysesDependencies, createAnalysesModule } from './analyses/index.ts';
+import { createDataExportModule } from './data-export/index.ts';
 import { createFindsModule } from './finds/index.ts';
 import { createFriendsModule } from './friends/index.ts';
 import { createModerationModule } from './moderation/index.ts';
@@ -23,7 +24,7 @@ export type ServerDependencies = AlertsDependencies &
   SubscriptionsDependencies;
 
 export function createModules(dependencies: ServerDependencies): ServerModule[] {
-  return [
+  const modules = [
     createAccountsModule(dependencies),
     createAdsModule(dependencies),
     createAlertsModule(dependencies),
@@ -40,4 +41,5 @@ export function createModules(dependencies: ServerDependencies): ServerModule[] 
     createSubscriptionsModule(dependencies),
     createTerrainModule(dependencies),
   ];
+  return [...modules, createDataExportModule(dependencies, modules)];
 }

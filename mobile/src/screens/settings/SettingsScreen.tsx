@@ -1,5 +1,6 @@
 import { useAccount } from '@pinecap/mobile/entities/account';
 import { DeleteAccountButton } from '@pinecap/mobile/features/delete-account';
+import { ExportDataRow } from '@pinecap/mobile/features/export-data';
 import { AlertsSettings } from '@pinecap/mobile/features/receive-alerts';
 import { useTranslation, useUnits } from '@pinecap/mobile/shared/i18n';
 import { useAppNavigation } from '@pinecap/mobile/shared/navigation';
@@ -48,6 +49,13 @@ export function SettingsScreen() {
         hasChevron
         onPress={() => navigate('RecoveryCode')}
       />
+      <Row
+        icon="account-cancel-outline"
+        title={t('settings.blocked')}
+        hasChevron
+        onPress={() => navigate('BlockedAccounts')}
+      />
+      <ExportDataRow />
 
       <SectionHeader title={t('settings.about')} />
       <Notice icon="shield-alert-outline" message={t('common:standingNotice')} />

@@ -11,6 +11,7 @@ import type { CoreDependencies } from '../../core-dependencies.ts';
 import { ApiError, requireFound } from '../../lib/api-error.ts';
 import { getAddressKey, type RateLimitRule } from '../../lib/rate-limiter.ts';
 import { generateCode, generateToken, hashSecret } from '../../lib/secrets.ts';
+import { enqueueOwnerlessPhotoCleanup } from '../photos/index.ts';
 import * as repository from './accounts.repository.ts';
 
 /** Per address. Mobile carriers put many subscribers behind one. */
@@ -73,7 +74,10 @@ export class AccountsService {
   }
 
   deleteAccount(accountId: string): Promise<void> {
-    return repository.deleteAccount(this.dependencies.database, accountId);
+    return this.dependencies.database.transaction().execute(async (transaction) => {
+      await repository.deleteAccount(transaction, accountId);
+      await enqueueOwnerlessPhotoCleanup(transaction);
+    });
   }
 
   private mapAccount(row: repository.AccountRow): Account {

@@ -8,5 +8,8 @@ export { AccountsService };
 
 export function createAccountsModule(dependencies: CoreDependencies): ServerModule {
   const accounts = new AccountsService(dependencies);
-  return { registerRoutes: (api) => registerAccountsRoutes(api, accounts) };
+  return {
+    registerRoutes: (api) => registerAccountsRoutes(api, accounts),
+    exportAccountData: async (accountId) => ({ account: await accounts.getAccount(accountId) }),
+  };
 }

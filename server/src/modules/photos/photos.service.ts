@@ -27,6 +27,10 @@ export class PhotosService {
     return photoId;
   }
 
+  listReferencedPhotoIds(ownerId: string): Promise<string[]> {
+    return repository.listReferencedPhotoIds(this.dependencies.database, ownerId);
+  }
+
   /** The caller must have checked that the requesting account may see `photoId`. */
   async readPhoto(photoId: string, size: PhotoSize): Promise<Buffer> {
     const jpeg = await this.dependencies.photoStore

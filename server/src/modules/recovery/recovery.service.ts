@@ -5,6 +5,7 @@ import { ApiError } from '../../lib/api-error.ts';
 import { getAddressKey, type RateLimitRule } from '../../lib/rate-limiter.ts';
 import { generateCode, generateToken, hashSecret } from '../../lib/secrets.ts';
 import { AccountsService } from '../accounts/index.ts';
+import { deletePushToken } from '../alerts/index.ts';
 import * as repository from './recovery.repository.ts';
 
 const RECOVERY_ATTEMPT_LIMIT: RateLimitRule = {
@@ -39,6 +40,7 @@ export class RecoveryService {
         hashSecret(token),
       );
       if (!id) throw new ApiError('recovery_code_not_found', 'recoveryCode matches no account');
+      await deletePushToken(transaction, id);
       return id;
     });
     return { token, account: await new AccountsService(this.dependencies).getAccount(accountId) };
