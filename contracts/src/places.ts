@@ -15,6 +15,7 @@ const placeKindSchema = z.enum([
   'forest',
   'park',
   'lake',
+  'spring',
 ]);
 export type PlaceKind = z.infer<typeof placeKindSchema>;
 

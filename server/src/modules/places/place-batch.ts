@@ -56,7 +56,7 @@ function appendPlace(batch: PlaceBatch, id: number, source: string, record: Plac
 
   const nameCell = getTermCell(record, importance);
   const secondaryCell = getTermCell(record, importance + SECONDARY_TERM_IMPORTANCE_OFFSET);
-  for (const [text, origin] of createPlaceTerms(record)) {
+  for (const [text, origin] of createPlaceTerms(record, importance)) {
     batch.terms.placeIds.push(id);
     batch.terms.cells.push(origin === TERM_ORIGIN.name ? nameCell : secondaryCell);
     batch.terms.origins.push(origin);

@@ -32,6 +32,7 @@ const MIN_IMPORTANCE_BY_KIND: Record<PlaceKind, number> = {
   forest: 2,
   park: 2,
   lake: 2,
+  spring: 1,
 };
 const WELL_KNOWN_IMPORTANCE = 4.5;
 const IMPORTANCE_PER_ELEVATION_METER = 1 / 5000;

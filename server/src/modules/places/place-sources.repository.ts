@@ -1,10 +1,16 @@
+import { Readable } from 'node:stream';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import { createPlaceBatches, type PlaceBatch, type PlaceRecords } from './place-batch.ts';
 
+export interface BundledSource {
+  source: string;
+  version: string;
+}
+
 /**
  * Replaces all places of `source` with `records` inside `transaction`, and returns their count.
- * It holds one batch in memory. Searches see the old places until the commit.
+ * It holds a few batches in memory. Searches see the old places until the commit.
  */
 export async function replacePlaces(
   transaction: Database,
@@ -14,12 +20,48 @@ export async function replacePlaces(
   await sql`select pg_advisory_xact_lock(hashtext('places'))`.execute(transaction);
   const firstId = await getNextPlaceId(transaction);
   let placeCount = 0;
-  for await (const batch of createPlaceBatches(source, records, firstId)) {
+  // The stream reads ahead, so the next batch is parsed while PostgreSQL inserts this one.
+  const batches: AsyncIterable<PlaceBatch> = Readable.from(
+    createPlaceBatches(source, records, firstId),
+    { highWaterMark: 2 },
+  );
+  for await (const batch of batches) {
     await insertBatch(transaction, batch);
     placeCount += batch.places.length;
   }
   await deleteReplacedPlaces(transaction, source, firstId);
   return placeCount;
+}
+
+/** Replaces the places of a bundled source and records its version, in one transaction. */
+export async function replaceBundledPlaces(
+  database: Database,
+  bundle: BundledSource,
+  records: PlaceRecords,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await replacePlaces(transaction, bundle.source, records);
+    await transaction
+      .insertInto('bundledPlaceSources')
+      .values(bundle)
+      .onConflict((conflict) => conflict.column('source').doUpdateSet(bundle))
+      .execute();
+  });
+  await analyzePlaces(database);
+}
+
+export async function isBundleLoaded(database: Database, bundle: BundledSource): Promise<boolean> {
+  const stored = await database
+    .selectFrom('bundledPlaceSources')
+    .select('version')
+    .where('source', '=', bundle.source)
+    .executeTakeFirst();
+  return stored?.version === bundle.version;
+}
+
+/** Updates the planner's statistics after a load, ahead of autovacuum. */
+export async function analyzePlaces(database: Database): Promise<void> {
+  await sql`analyze places (id, source, geonames_id), place_terms`.execute(database);
 }
 
 async function getNextPlaceId(transaction: Database): Promise<number> {

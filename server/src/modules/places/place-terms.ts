@@ -2,10 +2,12 @@ import { normalizeName } from './normalize-name.ts';
 import type { PlaceRecord } from './place-record.ts';
 
 /** The part of a place that a search term was made from, as stored in `place_terms.origin`. */
-export const TERM_ORIGIN = { name: 0, alternateName: 1, laterWords: 2 } as const;
+export const TERM_ORIGIN = { name: 0, alternateName: 1, laterWords: 2, majorAlternateName: 3 } as const;
 export type TermOrigin = (typeof TERM_ORIGIN)[keyof typeof TERM_ORIGIN];
 
 export const MAX_TERM_LENGTH = 80;
+/** The alternate names of a city are in daily use (`Wien`); a village's are mostly transcriptions. */
+const MIN_MAJOR_IMPORTANCE = 4.5;
 
 const FULL_WORD_BY_ABBREVIATION = new Map([
   ['st', 'saint'],
@@ -24,7 +26,7 @@ const STOP_WORDS = new Set(
 );
 
 /** Returns the normalized texts whose prefixes find `record`. */
-export function createPlaceTerms(record: PlaceRecord): Map<string, TermOrigin> {
+export function createPlaceTerms(record: PlaceRecord, importance: number): Map<string, TermOrigin> {
   const terms = new Map<string, TermOrigin>();
   function addTerm(text: string, origin: TermOrigin) {
     const term = text.slice(0, MAX_TERM_LENGTH);
@@ -33,8 +35,9 @@ export function createPlaceTerms(record: PlaceRecord): Map<string, TermOrigin> {
 
   const name = expandAbbreviations(normalizeName(record.name));
   addTerm(name, TERM_ORIGIN.name);
+  const alternateOrigin = importance >= MIN_MAJOR_IMPORTANCE ? TERM_ORIGIN.majorAlternateName : TERM_ORIGIN.alternateName;
   for (const alternateName of record.alternateNames ?? []) {
-    addTerm(expandAbbreviations(normalizeName(alternateName)), TERM_ORIGIN.alternateName);
+    addTerm(expandAbbreviations(normalizeName(alternateName)), alternateOrigin);
   }
 
   const words = name.split(' ');
