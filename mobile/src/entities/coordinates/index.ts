@@ -1,0 +1,2 @@
+export { getLinkType } from './lib/links';
+export { parseCoordinates, parseEasternAlternative } from './lib/parse-coordinates';

@@ -1,0 +1,69 @@
+import { forward as convertToMgrs, toPoint as convertFromMgrs } from 'mgrs';
+import { toLatLon as convertFromUtm } from 'utm';
+import { NUMBER_START } from '../angles';
+import { createResult, mergeResults, NOT_COORDINATES, type ParseResult } from '../parse-result';
+
+const LATITUDE_BANDS = 'CDEFGHJKLMNPQRSTUVWX';
+const BAND_TOLERANCE_DEGREES = 0.5;
+/** In these zones band S is open sea, and the southern reading is Patagonia or the Falklands. */
+const SOUTHERN_LAND_ZONES = [19, 20, 21];
+
+const ZONE = `${NUMBER_START}(\\d{1,2}) ?([${LATITUDE_BANDS}])`;
+const EASTING = '(?:[XE][:=]? ?)?(0?\\d{6})(?:[.,]\\d{1,4})?(?: ?m)?(?: ?E)?';
+const NORTHING = '(?:[YN][:=]? ?)?(\\d{6,8})(?!\\d)';
+const UTM_PATTERN = new RegExp(`${ZONE}[,:]? ${EASTING}(?: ?[,;/] ?| )${NORTHING}`, 'gi');
+const MGRS_PATTERN = new RegExp(
+  `${ZONE} ?([A-HJ-NP-Z][A-HJ-NP-V]) ?(\\d{2,5} \\d{2,5}|\\d{4,10})\\b`,
+  'gi',
+);
+
+/** `30T 458601 4661234` */
+export function parseUtm(text: string): ParseResult | undefined {
+  return mergeResults([...text.matchAll(UTM_PATTERN)].map(readUtm));
+}
+
+/** `31T CH 78912 12345` */
+export function parseMgrs(text: string): ParseResult | undefined {
+  return mergeResults([...text.matchAll(MGRS_PATTERN)].map(readMgrs));
+}
+
+/** The letter is a latitude band, except that people also write N and S for the hemisphere. */
+function readUtm(match: RegExpMatchArray): ParseResult {
+  const [zone, easting, northing] = [Number(match[1]), Number(match[3]), Number(match[4])];
+  const letter = match[2]?.toUpperCase() ?? '';
+  const convertInHemisphere = (isNorthern: boolean) =>
+    convertFromUtm(easting, northing, zone, undefined, isNorthern);
+  try {
+    const bandPoint = convertInHemisphere(letter >= 'N');
+    const isBand = isInBand(bandPoint.latitude, letter);
+    const isSouthern = letter === 'S' && (!isBand || SOUTHERN_LAND_ZONES.includes(zone));
+    if (!isBand && !isSouthern && letter !== 'N') return NOT_COORDINATES;
+    const { latitude, longitude } = isSouthern ? convertInHemisphere(false) : bandPoint;
+    return latitude < -80 ? NOT_COORDINATES : createResult(latitude, longitude);
+  } catch (error) {
+    if (error instanceof RangeError) return NOT_COORDINATES;
+    throw error;
+  }
+}
+
+/** Bands are 8° high and start at 80° south. The last one, X, extends to 84° north. */
+function isInBand(lat: number, band: string): boolean {
+  const minLat = -80 + 8 * LATITUDE_BANDS.indexOf(band);
+  const maxLat = band === 'X' ? 84 : minLat + 8;
+  return lat >= minLat - BAND_TOLERANCE_DEGREES && lat <= maxLat + BAND_TOLERANCE_DEGREES;
+}
+
+function readMgrs([, zone, band, square, digits = '']: RegExpMatchArray): ParseResult {
+  const [easting = '', northing = easting] = digits.split(' ');
+  if (easting.length !== northing.length) return NOT_COORDINATES;
+  const squareId = `${Number(zone)}${band}${square}`.toUpperCase();
+  try {
+    const [lon, lat] = convertFromMgrs(squareId + digits.replace(' ', ''));
+    // The library also converts a square that does not lie in the zone, to a point outside it.
+    const isInZone = convertToMgrs([lon, lat], 1).replace(/^0/, '').startsWith(squareId);
+    return isInZone ? createResult(lat, lon) : NOT_COORDINATES;
+  } catch {
+    // The library throws for an odd number of digits and for an unknown square.
+    return NOT_COORDINATES;
+  }
+}
