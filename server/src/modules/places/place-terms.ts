@@ -2,7 +2,12 @@ import { normalizeName } from './normalize-name.ts';
 import type { PlaceRecord } from './place-record.ts';
 
 /** The part of a place that a search term was made from, as stored in `place_terms.origin`. */
-export const TERM_ORIGIN = { name: 0, alternateName: 1, laterWords: 2, majorAlternateName: 3 } as const;
+export const TERM_ORIGIN = {
+  name: 0,
+  alternateName: 1,
+  laterWords: 2,
+  majorAlternateName: 3,
+} as const;
 export type TermOrigin = (typeof TERM_ORIGIN)[keyof typeof TERM_ORIGIN];
 
 export const MAX_TERM_LENGTH = 80;
@@ -35,7 +40,8 @@ export function createPlaceTerms(record: PlaceRecord, importance: number): Map<s
 
   const name = expandAbbreviations(normalizeName(record.name));
   addTerm(name, TERM_ORIGIN.name);
-  const alternateOrigin = importance >= MIN_MAJOR_IMPORTANCE ? TERM_ORIGIN.majorAlternateName : TERM_ORIGIN.alternateName;
+  const alternateOrigin =
+    importance >= MIN_MAJOR_IMPORTANCE ? TERM_ORIGIN.majorAlternateName : TERM_ORIGIN.alternateName;
   for (const alternateName of record.alternateNames ?? []) {
     addTerm(expandAbbreviations(normalizeName(alternateName)), alternateOrigin);
   }

@@ -48,7 +48,8 @@ export function findByPrefix(database: Database, spellings: string[], filter: Ma
 export function findByInitials(database: Database, text: string, filter: MatchFilter) {
   const terms = sql`
     select * from (
-      (${selectEqualTerms([text], 'prefix')}) union all (${selectNearbyTerms([text], filter.center)})
+      (${selectEqualTerms([text], 'short')})
+      union all (${selectNearbyTerms([text], filter.center)})
       union all (${selectPrefixedTerms([text], 'prefix', MAX_WORLDWIDE_TERM_COUNT)})
     ) terms
     where origin = ${TERM_ORIGIN.name}
@@ -65,7 +66,7 @@ export function findByCorrectedPrefix(
   corrections: string[],
   filter: MatchFilter,
 ) {
-  const terms = selectPrefixedTerms(corrections, 'typo', MAX_TERM_COUNT_PER_CORRECTION);
+  const terms = selectPrefixedTerms(corrections, 'typoInPrefix', MAX_TERM_COUNT_PER_CORRECTION);
   return rankPlaces(database, terms, filter);
 }
 
@@ -126,9 +127,7 @@ async function rankPlaces(
   { center, kind, area, limit }: MatchFilter,
 ): Promise<PlaceMatch[]> {
   const { scaleKm, nearWeight, maxNearKm, farWeight } = DISTANCE_PENALTY;
-  const distanceKm = center
-    ? selectDistanceKm(center)
-    : sql`0::float`;
+  const distanceKm = center ? selectDistanceKm(center) : sql`0::float`;
   const isInArea = area
     ? sql`country_code = any(${area.countryCodes}) or strpos(' ' || area_words, ${` ${area.text}`}) > 0`
     : sql`true`;

@@ -47,27 +47,33 @@ export class PlacesService {
       if (matches.some((match) => area !== undefined || !isDoubtfulTypo(match))) return matches;
       if (doubtfulMatches.length === 0) doubtfulMatches = matches;
     }
-    if (doubtfulMatches.length > 0) return doubtfulMatches;
-
-    const corrections = createCorrections(interpretations[0]?.name ?? '');
-    if (corrections.length === 0) return [];
-    const filter = { center, limit: MAX_RESULT_COUNT };
-    return repository.findByCorrectedPrefix(this.dependencies.database, corrections, filter);
+    const partialTypoMatches = await repository.findByCorrectedPrefix(
+      this.dependencies.database,
+      createCorrections(interpretations[0]?.name ?? ''),
+      { center, limit: MAX_RESULT_COUNT },
+    );
+    return sortByScore([...doubtfulMatches, ...partialTypoMatches]);
   }
 
   private async findByName(name: string, filter: MatchFilter): Promise<PlaceMatch[]> {
     const { database } = this.dependencies;
-    if (name.length <= MAX_INITIALS_LENGTH) return repository.findByInitials(database, name, filter);
+    if (name.length <= MAX_INITIALS_LENGTH)
+      return repository.findByInitials(database, name, filter);
 
     const [matches, typoMatches] = await Promise.all([
       repository.findByPrefix(database, createSpellings(name), filter),
       repository.findByCorrection(database, createCorrections(name), filter),
     ]);
     const isConfident = matches.some(({ score }) => score >= MIN_CONFIDENT_SCORE);
-    return [...matches, ...typoMatches]
-      .filter((match) => !(isConfident && isDoubtfulTypo(match)))
-      .sort((left, right) => right.score - left.score);
+    return sortByScore([
+      ...matches,
+      ...typoMatches.filter((match) => !isConfident || !isDoubtfulTypo(match)),
+    ]);
   }
+}
+
+function sortByScore(matches: PlaceMatch[]): PlaceMatch[] {
+  return matches.toSorted((left, right) => right.score - left.score);
 }
 
 function isDoubtfulTypo({ matchType, score }: PlaceMatch): boolean {

@@ -1,9 +1,7 @@
 import { type Point, pointSchema } from '@pinecap/contracts/common';
 
 export type ParseResult =
-  | { status: 'valid'; point: Point }
-  | { status: 'out_of_range' }
-  | { status: 'not_coordinates' };
+  { status: 'valid'; point: Point } | { status: 'out_of_range' } | { status: 'not_coordinates' };
 
 /** Returns undefined when `text` is not in its notation, so that the next parser is tried. */
 export type NotationParser = (text: string) => ParseResult | undefined;

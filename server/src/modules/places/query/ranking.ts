@@ -7,7 +7,10 @@
 export const MATCH_SCORES = {
   full: { name: 12, majorAlternateName: 11, alternateName: 3, laterWords: 0.5 },
   prefix: { name: 0, majorAlternateName: -1.5, alternateName: -1.5, laterWords: -1.5 },
-  typo: { name: -1, majorAlternateName: -2.5, alternateName: -2.5, laterWords: -2.5 },
+  typo: { name: -1, majorAlternateName: -2.5, alternateName: -3, laterWords: -4.5 },
+  typoInPrefix: { name: -3.5, majorAlternateName: -5.5, alternateName: -6, laterWords: -7 },
+  /** A full name of one or two letters is usually the start of a longer one. */
+  short: { name: 3.5, majorAlternateName: 0, alternateName: 0, laterWords: 0 },
 };
 export type MatchType = keyof typeof MATCH_SCORES;
 

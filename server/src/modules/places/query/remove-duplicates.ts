@@ -25,6 +25,7 @@ function isSamePlace(left: PlaceMatch, right: PlaceMatch): boolean {
     Math.abs(left.lat - right.lat) < MAX_DUPLICATE_DEGREES &&
     Math.abs(left.lon - right.lon) < MAX_DUPLICATE_DEGREES &&
     (left.kind === right.kind || areSettlements) &&
-    (left.name === right.name || (left.matchedName !== null && left.matchedName === right.matchedName))
+    (left.name === right.name ||
+      (left.matchedName !== null && left.matchedName === right.matchedName))
   );
 }

@@ -52,7 +52,8 @@ export function parseSignedMarkedPair(text: string): ParseResult | undefined {
 
 /** `POINT(-3.5 42.1)` and `"coordinates": [-3.5, 42.1]`: WKT and GeoJSON put longitude first. */
 export function parseGeometryPoint(text: string): ParseResult | undefined {
-  const pair = /(?:\bPOINT|^Point) ?\(([\d. -]{3,100})\)/.exec(text)?.[1] ??
+  const pair =
+    /(?:\bPOINT|^Point) ?\(([\d. -]{3,100})\)/.exec(text)?.[1] ??
     /"coordinates" ?: ?\[([^\]]{3,100})/.exec(text)?.[1];
   const [lon, lat] = pair?.match(/-?\d+(?:\.\d+)?/g) ?? [];
   return lat && lon ? createResult(Number(lat), Number(lon)) : undefined;
