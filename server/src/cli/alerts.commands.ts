@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { type Command, InvalidArgumentError } from 'commander';
 import { parseWeatherCsv } from '../adapters/weather/weather-csv.ts';
-import { OperatorError } from '../lib/operator-error.ts';
 import { listSendDates } from '../modules/alerts/backtest.ts';
+import { readInputFile } from './read-input-file.ts';
 
 function parseLatitude(text: string): number {
   const lat = Number(text.replace(',', '.').replace('−', '-'));
@@ -21,9 +20,7 @@ export function registerAlertsCommands(program: Command): void {
       parseLatitude,
     )
     .action(async (csvPath: string, { lat }: { lat: number }) => {
-      const text = await readFile(csvPath, 'utf8').catch((error: NodeJS.ErrnoException) => {
-        throw new OperatorError(`Cannot read ${csvPath} (${error.code})`);
-      });
+      const text = (await readInputFile(csvPath)).toString();
       for (const date of listSendDates(parseWeatherCsv(text), lat)) console.log(date);
     });
 }
