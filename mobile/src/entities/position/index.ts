@@ -8,6 +8,7 @@ export {
 } from './lib/geometry';
 export { MAX_ACCEPTABLE_ACCURACY_METERS } from './model/fix-quality';
 export { useCurrentPosition, useLocateUser } from './model/use-current-position';
+export { useDistanceFormatter } from './model/use-distance-formatter';
 export { type FreshFix, useFreshFix } from './model/use-fresh-fix';
 export { useLocationPermission } from './model/use-location-permission';
 export { useOpenDirections } from './model/use-open-directions';
@@ -15,3 +16,4 @@ export { type LocationProblem, usePositionWatch } from './model/use-position-wat
 export { CoordinatesButton } from './ui/CoordinatesButton';
 export { FixNotice } from './ui/FixNotice';
 export { LocationProblemNotice } from './ui/LocationProblemNotice';
+export { LocationProblemSheet } from './ui/LocationProblemSheet';

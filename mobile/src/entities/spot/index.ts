@@ -3,7 +3,7 @@ export { searchSpots } from './lib/spot-search';
 export type { SpotDraft } from './model/spot-changes';
 export type { OwnSpot, SharingFlag } from './model/spot-record';
 export { SpotsProvider } from './model/SpotsProvider';
-export { useSpotDownload, useSpotUpload } from './model/use-spot-sync';
+export { useRefreshSpots, useSpotDownload } from './model/use-spot-sync';
 export {
   useSpot,
   useSpotActions,

@@ -11,8 +11,7 @@ const MAX_INDEX_ZOOM = 21;
 
 export interface Cluster<Item> {
   point: Point;
-  itemCount: number;
-  getItems: (limit?: number) => Item[];
+  items: Item[];
 }
 
 /** Groups the items that overlap at one zoom level. Indexing only that level keeps an edit cheap. */
@@ -56,17 +55,14 @@ export class ClusterIndex<Item extends Point> {
 
   private findClusters(bounds: [number, number, number, number]): Cluster<Item>[] {
     return this.index.getClusters(bounds, this.zoom).map(({ geometry, properties }) => {
-      if ('item' in properties) {
-        const { item } = properties;
-        return { point: { lat: item.lat, lon: item.lon }, itemCount: 1, getItems: () => [item] };
-      }
       const [lon = 0, lat = 0] = geometry.coordinates;
-      return {
-        point: { lat, lon },
-        itemCount: properties.point_count,
-        getItems: (limit = Infinity) =>
-          this.index.getLeaves(properties.cluster_id, limit).map((leaf) => leaf.properties.item),
-      };
+      const items =
+        'item' in properties
+          ? [properties.item]
+          : this.index
+              .getLeaves(properties.cluster_id, Infinity)
+              .map((leaf) => leaf.properties.item);
+      return { point: { lat, lon }, items };
     });
   }
 }

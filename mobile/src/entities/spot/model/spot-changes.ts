@@ -2,7 +2,7 @@ import { getVisibleSpot, type OwnSpot, type SpotRecord } from './spot-record';
 import type { RecordUpdater, SpotStore } from './spot-store';
 
 export type SpotContent = Pick<OwnSpot, 'name' | 'note' | 'lat' | 'lon' | 'source'>;
-export type SpotDraft = SpotContent & { createdAt?: string };
+export type SpotDraft = SpotContent & { id?: string; createdAt?: string };
 
 /** Returns `record` with `changes`, at the end of the sync queue. */
 export function queueRecord(

@@ -1,6 +1,6 @@
 import { persistedQueryOptions } from '@pinecap/mobile/shared/api';
 import { useSession } from '@pinecap/mobile/shared/session';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useSpotsContext } from './spots-context';
 
@@ -40,4 +40,13 @@ export function useSpotDownload() {
     staleTime: DOWNLOAD_STALE_TIME_MS,
     refetchInterval: ({ state }) => state.status === 'error' && MAX_RETRY_DELAY_MS,
   });
+}
+
+/** Uploads and downloads at once, for pull to refresh. */
+export function useRefreshSpots() {
+  const queryClient = useQueryClient();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => queryClient.refetchQueries({ queryKey: ['spots'], type: 'active' }),
+  });
+  return { refreshSpots: () => mutate(), isRefreshing: isPending };
 }

@@ -47,7 +47,7 @@ export function useSpotActions() {
       createSpots: (drafts: SpotDraft[]) =>
         createSpots(
           store,
-          drafts.map((draft) => ({ ...draft, id: randomUUID() })),
+          drafts.map((draft) => ({ ...draft, id: draft.id ?? randomUUID() })),
         ),
       editSpot: (spotId: string, changes: Partial<SpotContent>) => editSpot(store, spotId, changes),
       deleteSpot: (spotId: string) => deleteSpot(store, spotId),

@@ -70,7 +70,7 @@ export const map = {
   },
   go: {
     distance: 'Distance',
-    staleDistance: 'Out of date',
+    staleDistance: 'Distance, out of date',
     bearing: 'Bearing',
     directions: 'Directions by car',
     unknownValue: '–',
@@ -89,8 +89,7 @@ export const map = {
     arrived: 'You’re here',
     arrivedHint: 'Look around: the spot is within about {{distance}}.',
     nearbyHint: 'You may be close, but the signal is too weak to tell.',
-    stale: 'Your position is out of date',
-    staleHint: 'It was measured {{time}}. Waiting for GPS.',
+    stale: 'Waiting for GPS. Your position was last measured {{time}}.',
     noCompass: 'No compass reading. The bearing is from true north, which is up on the map.',
     calibrate: 'The compass is unsure. Move your phone in a figure of eight, away from metal.',
   },

@@ -1,0 +1,1 @@
+export { useExportSpots } from './model/use-export-spots';

@@ -1,0 +1,2 @@
+export { useSpotImport } from './model/use-spot-import';
+export { ImportPreview } from './ui/ImportPreview';
