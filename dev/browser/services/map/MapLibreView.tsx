@@ -15,14 +15,17 @@ interface MapLibreViewProps extends MapViewProps {
 export function MapLibreView({ ref, apiUrl, isLibraryLoaded, ...props }: MapLibreViewProps) {
   const { tileLayers = [], markers = [], line, padding: { top = 0, bottom = 0 } = {} } = props;
   const containerRef = useRef<HTMLDivElement>(null);
-  const deferredCamera = useRef<Partial<MapCamera>>({});
+  /** The target of a move that has not finished. */
+  const pendingCamera = useRef<Partial<MapCamera> | null>(null);
   const [map, setMap] = useState<MapLibreMap | null>(null);
   // Terrain is slow to draw and invisible from straight above.
   const [hasTerrain, setHasTerrain] = useState(props.initialCamera.pitch > 0);
   const styleJson = JSON.stringify(buildMapStyle({ apiUrl, tileLayers, line, hasTerrain }));
 
-  const handleMove = useEffectEvent(() => props.onCameraMove?.());
+  const handleMove = useEffectEvent(() => map && props.onCameraMove?.());
   const handleIdle = useEffectEvent((camera: MapCamera) => {
+    if (!map) return;
+    pendingCamera.current = null;
     setHasTerrain(camera.pitch > 0);
     props.onCameraIdle?.(camera);
   });
@@ -56,14 +59,21 @@ export function MapLibreView({ ref, apiUrl, isLibraryLoaded, ...props }: MapLibr
   }, [isLibraryLoaded]);
 
   useEffect(() => void map?.setStyle(JSON.parse(styleJson)), [map, styleJson]);
-  useEffect(() => void map?.setPadding({ top, bottom }), [map, top, bottom]);
-  useEffect(() => void map?.jumpTo(convertToCameraOptions(deferredCamera.current)), [map]);
-  useImperativeHandle(ref, () => ({
-    moveCamera(camera) {
-      if (map) map.easeTo(convertToCameraOptions(camera));
-      else deferredCamera.current = { ...deferredCamera.current, ...camera };
-    },
-  }));
+
+  function moveCamera(camera: Partial<MapCamera>) {
+    map?.stop();
+    pendingCamera.current = camera;
+    map?.easeTo(convertToCameraOptions(camera));
+  }
+  useImperativeHandle(ref, () => ({ moveCamera }));
+
+  // `setPadding` cancels a running animation.
+  const applyPadding = useEffectEvent(() => {
+    const camera = pendingCamera.current;
+    map?.setPadding({ top, bottom });
+    if (camera) moveCamera(camera);
+  });
+  useEffect(() => applyPadding(), [map, top, bottom]);
 
   return (
     <div ref={containerRef} style={{ position: 'absolute', inset: 0, background: LAND_COLOR }}>

@@ -1,7 +1,7 @@
 import type { MapCamera, MapTileLayer, MapViewProps } from '@pinecap/mobile/shared/platform';
 import { useColors } from '@pinecap/mobile/shared/theme';
 import { Paths } from 'expo-file-system';
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import NativeMapView, { Polyline, PROVIDER_GOOGLE, UrlTile } from 'react-native-maps';
 import {
@@ -15,6 +15,11 @@ import { GoogleMapMarker, MARKER_Z_INDEX } from './GoogleMapMarker';
 const ANIMATION_OPTIONS = { duration: 500 };
 const TILE_SIZE_PIXELS = 512;
 const TILE_CACHE_MAX_AGE_SECONDS = 24 * 3600;
+
+interface CameraMove {
+  camera: Partial<MapCamera>;
+  endTimeMs: number;
+}
 
 export function GoogleMapView({
   ref,
@@ -33,25 +38,31 @@ export function GoogleMapView({
 }: MapViewProps) {
   const colors = useColors();
   const mapRef = useRef<NativeMapView>(null);
-  const deferredCamera = useRef<Partial<MapCamera> | null>(null);
+  const lastMove = useRef<CameraMove | null>(null);
   const [isReady, setIsReady] = useState(false);
 
-  useImperativeHandle(ref, () => ({
-    moveCamera(camera) {
-      if (isReady) mapRef.current?.animateCamera(convertToNativeCamera(camera), ANIMATION_OPTIONS);
-      else deferredCamera.current = { ...deferredCamera.current, ...camera };
-    },
-  }));
-  useEffect(() => {
-    if (isReady && deferredCamera.current)
-      mapRef.current?.setCamera(convertToNativeCamera(deferredCamera.current));
-  }, [isReady]);
+  function moveCamera(camera: Partial<MapCamera>) {
+    const endTimeMs = isReady ? Date.now() + ANIMATION_OPTIONS.duration : Infinity;
+    lastMove.current = { camera, endTimeMs };
+    if (isReady) mapRef.current?.animateCamera(convertToNativeCamera(camera), ANIMATION_OPTIONS);
+  }
+  useImperativeHandle(ref, () => ({ moveCamera }));
 
   // The event carries a region, which has no pitch or heading.
   async function reportCamera() {
     const camera = await mapRef.current?.getCamera().catch(() => undefined);
     if (camera) onCameraIdle?.(convertToMapCamera(camera));
   }
+
+  // A padding change cancels a running animation, and can shift the centre without an event.
+  const synchronizeCamera = useEffectEvent(() => {
+    const move = lastMove.current;
+    if (move && move.endTimeMs > Date.now()) moveCamera(move.camera);
+    else void reportCamera();
+  });
+  useEffect(() => {
+    if (isReady) synchronizeCamera();
+  }, [isReady, padding?.top, padding?.bottom]);
 
   return (
     <NativeMapView
