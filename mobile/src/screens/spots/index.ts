@@ -1,1 +1,1 @@
-export const SpotsScreen = () => null;
+export { SpotsScreen } from './SpotsScreen';

@@ -14,5 +14,6 @@ export type SpotsRoutes = {
   /** Edits `spotId`, or creates a spot at `point`, or at the GPS position with neither. */
   SpotEdit: { spotId?: string; point?: Point; name?: string } | undefined;
   SpotDetail: { spotId: string };
+  SpotImport: undefined;
   Go: { name: string; point: Point };
 };

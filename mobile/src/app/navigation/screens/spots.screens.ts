@@ -1,5 +1,11 @@
+import { GoScreen } from '@pinecap/mobile/screens/go';
+import { SpotDetailScreen } from '@pinecap/mobile/screens/spot-detail';
+import { SpotEditScreen } from '@pinecap/mobile/screens/spot-edit';
+import { SpotImportScreen } from '@pinecap/mobile/screens/spot-import';
+
 export const spotsScreens = {
-  SpotEdit: () => null,
-  SpotDetail: () => null,
-  Go: () => null,
+  SpotEdit: SpotEditScreen,
+  SpotDetail: SpotDetailScreen,
+  SpotImport: SpotImportScreen,
+  Go: GoScreen,
 };

@@ -1,0 +1,1 @@
+export { DeleteSpotButton } from './ui/DeleteSpotButton';

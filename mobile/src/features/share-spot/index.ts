@@ -1,0 +1,1 @@
+export { SharingControls } from './ui/SharingControls';

@@ -1,0 +1,1 @@
+export { GoScreen } from './GoScreen';

@@ -1,0 +1,1 @@
+export { SpotDetailScreen } from './SpotDetailScreen';

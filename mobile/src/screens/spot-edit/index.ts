@@ -1,0 +1,1 @@
+export { SpotEditScreen } from './SpotEditScreen';

@@ -1,0 +1,1 @@
+export { SpotImportScreen } from './SpotImportScreen';
