@@ -9,6 +9,8 @@ import { SpeciesImage } from './SpeciesImage';
 
 interface LookalikeRowProps {
   species: { scientific: string; common: string; edibility: Edibility };
+  /** Shown in red above `description`. */
+  warning?: string;
   /** Shown under the names, for example how to tell the species from another. */
   description?: string | null;
   trailing?: ReactNode;
@@ -19,6 +21,7 @@ interface LookalikeRowProps {
 /** A species' picture, names and danger flag. It has no background, so that it fits any card. */
 export function LookalikeRow({
   species,
+  warning,
   description,
   trailing,
   onPress,
@@ -38,6 +41,11 @@ export function LookalikeRow({
         <Text variant="scientific" color="textSecondary">
           {species.scientific}
         </Text>
+        {Boolean(warning) && (
+          <Text variant="captionStrong" color="danger">
+            {warning}
+          </Text>
+        )}
         {Boolean(description) && <Text variant="caption">{description}</Text>}
         <PhotoCredit scientific={species.scientific} />
       </View>

@@ -7,8 +7,8 @@ export const species = {
     deadly: 'Deadly',
   },
   dangerHeadline: {
-    toxic: 'This species is poisonous. Do not eat it.',
-    deadly: 'This species can kill. Do not eat or taste it.',
+    toxic: 'It is poisonous. Do not eat it.',
+    deadly: 'It can kill. Do not eat or taste it.',
   },
   warning: 'Never eat a mushroom on the app’s word alone.',
   warningAdvice: 'AI can be wrong. Ask an expert.',
