@@ -1,10 +1,10 @@
-import { forward as convertToMgrs, toPoint as convertFromMgrs } from 'mgrs';
+import { toPoint as convertFromMgrs } from 'mgrs';
 import { toLatLon as convertFromUtm } from 'utm';
 import { NUMBER_START } from '../angles';
 import { createResult, mergeResults, NOT_COORDINATES, type ParseResult } from '../parse-result';
 
 const LATITUDE_BANDS = 'CDEFGHJKLMNPQRSTUVWX';
-const BAND_TOLERANCE_DEGREES = 0.5;
+const TOLERANCE_DEGREES = 0.5;
 /** In these zones band S is open sea, and the southern reading is Patagonia or the Falklands. */
 const SOUTHERN_LAND_ZONES = [19, 20, 21];
 
@@ -50,20 +50,26 @@ function readUtm(match: RegExpMatchArray): ParseResult {
 function isInBand(lat: number, band: string): boolean {
   const minLat = -80 + 8 * LATITUDE_BANDS.indexOf(band);
   const maxLat = band === 'X' ? 84 : minLat + 8;
-  return lat >= minLat - BAND_TOLERANCE_DEGREES && lat <= maxLat + BAND_TOLERANCE_DEGREES;
+  return lat >= minLat - TOLERANCE_DEGREES && lat <= maxLat + TOLERANCE_DEGREES;
 }
 
-function readMgrs([, zone, band, square, digits = '']: RegExpMatchArray): ParseResult {
+function readMgrs([, zone, band = '', square, digits = '']: RegExpMatchArray): ParseResult {
   const [easting = '', northing = easting] = digits.split(' ');
   if (easting.length !== northing.length) return NOT_COORDINATES;
-  const squareId = `${Number(zone)}${band}${square}`.toUpperCase();
   try {
-    const [lon, lat] = convertFromMgrs(squareId + digits.replace(' ', ''));
-    // The library also converts a square that does not lie in the zone, to a point outside it.
-    const isInZone = convertToMgrs([lon, lat], 1).replace(/^0/, '').startsWith(squareId);
-    return isInZone ? createResult(lat, lon) : NOT_COORDINATES;
+    const [lon, lat] = convertFromMgrs(`${zone}${band}${square}${digits.replace(' ', '')}`);
+    // The library also converts a square that is not in the zone, to a point outside the zone.
+    const isConsistent = isInBand(lat, band.toUpperCase()) && isInZone(lat, lon, Number(zone));
+    return isConsistent ? createResult(lat, lon) : NOT_COORDINATES;
   } catch {
     // The library throws for an odd number of digits and for an unknown square.
     return NOT_COORDINATES;
   }
+}
+
+/** Zones are 6° wide, and up to 12° around Norway and Svalbard. */
+function isInZone(lat: number, lon: number, zone: number): boolean {
+  const centralMeridian = zone * 6 - 183;
+  const isWideZone = lat > 55 && zone >= 31 && zone <= 37;
+  return Math.abs(lon - centralMeridian) <= (isWideZone ? 6 : 3) + TOLERANCE_DEGREES;
 }
