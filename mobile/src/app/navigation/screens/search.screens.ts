@@ -1,3 +1,5 @@
+import { SearchScreen } from '@pinecap/mobile/screens/search';
+
 export const searchScreens = {
-  Search: () => null,
+  Search: SearchScreen,
 };
