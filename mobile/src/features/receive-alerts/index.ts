@@ -1,2 +1,2 @@
-export const AlertsSync = () => null;
-export const AlertsSettings = () => null;
+export { AlertsSettings } from './ui/AlertsSettings';
+export { AlertsSync } from './ui/AlertsSync';

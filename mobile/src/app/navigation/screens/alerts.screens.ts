@@ -1,3 +1,5 @@
+import { ConditionsScreen } from '@pinecap/mobile/screens/conditions';
+
 export const alertsScreens = {
-  Conditions: () => null,
+  Conditions: ConditionsScreen,
 };

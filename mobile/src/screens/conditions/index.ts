@@ -1,0 +1,1 @@
+export { ConditionsScreen } from './ConditionsScreen';
