@@ -1,2 +1,3 @@
-export const PurchaseSync = () => null;
-export const SubscriptionRow = () => null;
+export { PurchaseSync } from './ui/PurchaseSync';
+export { SubscriptionPanel } from './ui/SubscriptionPanel';
+export { SubscriptionRow } from './ui/SubscriptionRow';

@@ -1,3 +1,5 @@
+import { SubscriptionScreen } from '@pinecap/mobile/screens/subscription';
+
 export const subscriptionScreens = {
-  Subscription: () => null,
+  Subscription: SubscriptionScreen,
 };
