@@ -8,6 +8,19 @@ const { resolve } = createRequire(import.meta.url);
 /** MapLibre uses `import.meta`, which Metro cannot bundle, so the preview loads it at run time. */
 const LOADER_SOURCE = `import * as maplibre from './maplibre-gl.mjs'; window.maplibre = maplibre;`;
 
+const WHOLE_WORLD = {
+  type: 'Polygon',
+  coordinates: [
+    [
+      [-180, -90],
+      [180, -90],
+      [180, 90],
+      [-180, 90],
+      [-180, -90],
+    ],
+  ],
+};
+
 /** Serves MapLibre and the Natural Earth base map to the browser preview. */
 export function registerPreviewMapRoutes(api: Api): void {
   function serveFile(fileName: string, contentType: string, load: () => Promise<string | Buffer>) {
@@ -39,12 +52,14 @@ async function buildWorldGeoJson(): Promise<string> {
   const land = merge(topology, countries.geometries);
   land.coordinates = land.coordinates.map((polygon) => polygon.map(unwrapLongitudes));
   const borders = mesh(topology, countries, (left, right) => left !== right);
-  const features = Object.entries({ land, borders }).map(([kind, geometry]) => ({
+  const features = Object.entries({ sea: WHOLE_WORLD, land, borders }).map(([kind, geometry]) => ({
     type: 'Feature',
     properties: { kind },
     geometry,
   }));
-  return JSON.stringify({ type: 'FeatureCollection', features });
+  return JSON.stringify({ type: 'FeatureCollection', features }, (_key, value) =>
+    typeof value === 'number' ? Number(value.toFixed(3)) : value,
+  );
 }
 
 /** Continues a ring past ±180°. Otherwise its edge would be drawn across the whole world. */

@@ -26,7 +26,7 @@ export function createBrowserLocationService(): LocationService {
         ),
       ),
     getLastKnownFix: async () => null,
-    watchPosition,
+    watchPosition: createSharedWatch(),
     /** `?heading=15` sets the simulated compass, and `?heading=none` removes it. */
     watchHeading(onHeading) {
       const degrees = Number(new URLSearchParams(window.location.search).get('heading'));
@@ -36,31 +36,45 @@ export function createBrowserLocationService(): LocationService {
   };
 }
 
-/** A browser reports only changes, so the last position is repeated as a phone's GPS would. */
-function watchPosition(onFix: (fix: PositionFix) => void, onUnavailable: () => void) {
+/**
+ * A browser reports only changes, also to a second watch. All listeners therefore share one watch,
+ * whose last position is repeated as a phone's GPS would.
+ */
+function createSharedWatch(): LocationService['watchPosition'] {
+  const listeners = new Set<(fix: PositionFix) => void>();
   let coordinates: GeolocationCoordinates | undefined;
+  let stopWatch: (() => void) | undefined;
+
   function reportFix() {
     if (!coordinates) return;
-    onFix({
-      point: { lat: coordinates.latitude, lon: coordinates.longitude },
-      accuracyMeters: coordinates.accuracy,
-      timestampMs: Date.now(),
-    });
+    const { latitude: lat, longitude: lon, accuracy: accuracyMeters } = coordinates;
+    const fix = { point: { lat, lon }, accuracyMeters, timestampMs: Date.now() };
+    for (const listener of listeners) listener(fix);
   }
-  const watchId = navigator.geolocation.watchPosition(
-    (position) => {
-      coordinates = position.coords;
-      reportFix();
-    },
-    (error) => {
+
+  function startWatch() {
+    const watchId = navigator.geolocation.watchPosition(
+      (position) => {
+        coordinates = position.coords;
+        reportFix();
+      },
+      () => (coordinates = undefined),
+      { enableHighAccuracy: true },
+    );
+    const timer = setInterval(reportFix, FIX_INTERVAL_MS);
+    return () => {
+      navigator.geolocation.clearWatch(watchId);
+      clearInterval(timer);
       coordinates = undefined;
-      if (error.code === error.PERMISSION_DENIED) onUnavailable();
-    },
-    { enableHighAccuracy: true },
-  );
-  const timer = setInterval(reportFix, FIX_INTERVAL_MS);
-  return () => {
-    navigator.geolocation.clearWatch(watchId);
-    clearInterval(timer);
+    };
+  }
+
+  return (onFix) => {
+    if (listeners.size === 0) stopWatch = startWatch();
+    listeners.add(onFix);
+    queueMicrotask(reportFix);
+    return () => {
+      if (listeners.delete(onFix) && listeners.size === 0) stopWatch?.();
+    };
   };
 }

@@ -49,6 +49,8 @@ export function MapLibreView({ ref, apiUrl, isLibraryLoaded, ...props }: MapLibr
     const newMap = createMap(containerRef.current);
     newMap.on('move', () => handleMove());
     newMap.on('moveend', () => handleIdle(readCamera(newMap)));
+    newMap.on('dataloading', () => (newMap.getCanvas().ariaBusy = 'true'));
+    newMap.on('idle', () => (newMap.getCanvas().ariaBusy = 'false'));
     newMap.once('style.load', () => setMap(newMap));
     addPressGestures(
       newMap,

@@ -24,7 +24,14 @@ export function buildMapStyle({
       world: { type: 'geojson', data: `${apiUrl}/preview-map/world.geojson`, maxzoom: 8 },
     },
     layers: [
-      { id: 'sea', type: 'background', paint: { 'background-color': '#24485C' } },
+      { id: 'placeholder', type: 'background', paint: { 'background-color': LAND_COLOR } },
+      {
+        id: 'sea',
+        type: 'fill',
+        source: 'world',
+        filter: ['==', ['get', 'kind'], 'sea'],
+        paint: { 'fill-color': '#24485C', 'fill-antialias': false },
+      },
       {
         id: 'land',
         type: 'fill',

@@ -126,5 +126,5 @@ const styles = StyleSheet.create({
   topRow: { flexDirection: 'row', gap: spacing.md, pointerEvents: 'box-none' },
   layerStatus: { flex: 1, pointerEvents: 'box-none' },
   topButtons: { gap: 10, pointerEvents: 'box-none' },
-  panel: { maxHeight: '62%', marginHorizontal: spacing.page },
+  panel: { maxHeight: '62%', marginHorizontal: spacing.page, paddingBottom: spacing.sm },
 });

@@ -50,7 +50,7 @@ export function MapCard({ title, point, onClose, actions, children }: MapCardPro
 const useStyles = createUseStyles((colors) => ({
   card: {
     flexShrink: 1,
-    marginBottom: spacing.xs,
+
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.background,

@@ -43,7 +43,7 @@ export const map = {
     searchingHint: 'GPS works without phone signal, and best under open sky.',
     accurate: 'GPS position, accurate to ±{{accuracy}}',
     weak: 'Weak GPS signal: ±{{accuracy}}',
-    weakHint: 'Still listening for a better position. Open sky helps.',
+    weakHint: 'Still listening. Open sky helps.',
   },
   problems: {
     denied: {
