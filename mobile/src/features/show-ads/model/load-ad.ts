@@ -5,7 +5,7 @@ const LOAD_TIMEOUT_MS = 3000;
 
 /** Resolves to null when there is no creative, or when it fails or does not load in time. */
 export async function loadAdWithTimeout(
-  provider: AdProvider,
+  provider: Pick<AdProvider, 'loadAd'>,
   placement: AdPlacement,
 ): Promise<LoadedAd | null> {
   const controller = new AbortController();
