@@ -1,12 +1,12 @@
 import { appendFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import onnxProto, { type onnx } from 'onnx-proto';
+import { GRAPH_FILE_NAME } from './encoder-spec.ts';
 
 const { AttributeProto, ModelProto, TensorProto } = onnxProto.onnx;
 const { AttributeType } = AttributeProto;
 const { DataType, DataLocation } = TensorProto;
 
-export const GRAPH_FILE_NAME = 'encoder.onnx';
 const WEIGHTS_FILE_NAME = 'encoder.weights';
 const CONTRIB_DOMAIN = 'com.microsoft';
 const CONTRIB_OPERATORS = new Set(['DynamicQuantizeMatMul', 'Gelu', 'MultiHeadAttention']);

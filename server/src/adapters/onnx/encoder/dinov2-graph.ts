@@ -5,7 +5,7 @@ import { SafetensorsReader } from './safetensors-reader.ts';
 
 export type Precision = 'int8' | 'float32';
 
-interface GraphOptions {
+export interface GraphOptions {
   spec: EncoderSpec;
   precision: Precision;
   checkpointPath: string;
@@ -22,7 +22,7 @@ const PATCH_COUNT = GRID_SIZE * GRID_SIZE;
 
 /**
  * Converts a DINOv2 checkpoint to ONNX. The input `pixels` is one normalized image. The output
- * `tokens` holds the class token and the mean patch token of each of `spec.outputLayerIndexes`.
+ * `tokens` holds the class token of each of `spec.outputLayerIndexes`.
  */
 export function writeDinov2Graph(options: GraphOptions): void {
   const { spec } = options;
@@ -36,7 +36,7 @@ export function writeDinov2Graph(options: GraphOptions): void {
       hidden = graph.addNode('Add', [hidden, addAttention(context, hidden, layerIndex)]);
       hidden = graph.addNode('Add', [hidden, addFeedForward(context, hidden, layerIndex)]);
       if (spec.outputLayerIndexes.includes(layerIndex)) {
-        outputTokens.push(...addPooling(context, hidden));
+        outputTokens.push(addClassToken(context, hidden));
       }
     }
     graph.writeModel(
@@ -135,9 +135,9 @@ function addMatMul(
   input: string,
   prefix: string,
 ): string {
-  const floatWeight = transposeWeight(checkpoint.readTensor(`${prefix}.weight`));
+  const floatWeight = checkpoint.readTensor(`${prefix}.weight`);
   if (precision === 'float32')
-    return graph.addNode('MatMul', [input, graph.addWeight(floatWeight)]);
+    return graph.addNode('MatMul', [input, graph.addWeight(transposeWeight(floatWeight))]);
   const { weight, scale } = quantizeWeight(floatWeight);
   return graph.addNode('DynamicQuantizeMatMul', [
     input,
@@ -154,18 +154,8 @@ function addLayerNorm(context: GraphContext, input: string, prefix: string): str
   return context.graph.addNode('LayerNormalization', [input, ...parameters], { epsilon: 1e-6 });
 }
 
-function addPooling(context: GraphContext, hidden: string): string[] {
+function addClassToken(context: GraphContext, hidden: string): string {
   const { graph } = context;
-  const normalized = addLayerNorm(context, hidden, 'layernorm');
-  const sliceTokens = (start: number, end: number) =>
-    graph.addNode('Slice', [
-      normalized,
-      graph.addIntegers([start]),
-      graph.addIntegers([end]),
-      graph.addIntegers([1]),
-    ]);
-  return [
-    sliceTokens(0, 1),
-    graph.addNode('ReduceMean', [sliceTokens(1, PATCH_COUNT + 1)], { axes: [1] }),
-  ];
+  const classToken = graph.addNode('Gather', [hidden, graph.addIntegers([0])], { axis: 1 });
+  return addLayerNorm(context, classToken, 'layernorm');
 }

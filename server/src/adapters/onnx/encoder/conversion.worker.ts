@@ -1,0 +1,1 @@
+export { writeDinov2Graph as default } from './dinov2-graph.ts';
