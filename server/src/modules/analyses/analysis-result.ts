@@ -78,7 +78,8 @@ function getWithheldReason(
   dangerousRunnersUp: ResolvedSpecies[],
 ): Analysis['edibilityWithheldReason'] {
   if (match.edibility !== 'edible') return null;
-  if (confidence < MIN_RELIABLE_CONFIDENCE) return 'low_confidence';
+  const isReliable = confidence >= MIN_RELIABLE_CONFIDENCE;
+  if (!isReliable) return 'low_confidence';
   return dangerousRunnersUp.length > 0 ? 'dangerous_runner_up' : null;
 }
 
