@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { App } from '@pinecap/mobile/app';
+import { render, screen } from '@testing-library/react-native';
 import {
   createPhone,
   enterText,
@@ -66,4 +67,16 @@ test('a restart without a connection opens the last tab under the offline bar', 
 
   expect(screen.getByRole('tab', { name: 'Profile' })).toBeSelected();
   expect(screen.getByText('Offline')).toBeVisible();
+});
+
+test('Retry on the crash screen restarts the app', async () => {
+  const phone = createPhone();
+  jest.spyOn(phone.secureStorage, 'getItem').mockRejectedValueOnce(new Error('keychain locked'));
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  render(<App services={phone} />);
+  await screen.findByText('Pinecap ran into a problem');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Start' })).toBeVisible();
 });
