@@ -19,7 +19,7 @@ const placeKindSchema = z.enum([
 ]);
 export type PlaceKind = z.infer<typeof placeKindSchema>;
 
-export const placeSchema = pointSchema.extend({
+const placeSchema = pointSchema.extend({
   name: z.string(),
   kind: placeKindSchema,
   region: z.string().nullable(),

@@ -12,7 +12,7 @@ export type TermOrigin = (typeof TERM_ORIGIN)[keyof typeof TERM_ORIGIN];
 
 export const MAX_TERM_LENGTH = 80;
 /** The alternate names of a city are in daily use (`Wien`); a village's are mostly transcriptions. */
-const MIN_MAJOR_IMPORTANCE = 4.5;
+const MIN_MAJOR_IMPORTANCE = 5;
 
 const FULL_WORD_BY_ABBREVIATION = new Map([
   ['st', 'saint'],
