@@ -1,2 +1,3 @@
-export const InvitationListener = () => null;
-export const InvitationPrompt = () => null;
+export { AddFriendForm } from './ui/AddFriendForm';
+export { CodeScanner } from './ui/CodeScanner';
+export { InvitationListener, InvitationPrompt } from './ui/InvitationPrompt';

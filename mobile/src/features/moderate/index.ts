@@ -1,0 +1,2 @@
+export { ModerationMenu } from './ui/ModerationMenu';
+export { RelationSheet } from './ui/RelationSheet';

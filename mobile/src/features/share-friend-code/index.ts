@@ -1,0 +1,1 @@
+export { FriendCodeCard } from './ui/FriendCodeCard';

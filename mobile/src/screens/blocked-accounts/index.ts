@@ -1,0 +1,1 @@
+export { BlockedAccountsScreen } from './BlockedAccountsScreen';

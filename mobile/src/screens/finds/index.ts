@@ -1,0 +1,2 @@
+export { FindsScreen } from './FindsScreen';
+export { WallScreen } from './WallScreen';

@@ -1,0 +1,1 @@
+export { FriendScreen } from './FriendScreen';

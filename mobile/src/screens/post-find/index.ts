@@ -1,0 +1,2 @@
+export { EditFindScreen } from './EditFindScreen';
+export { PostFindScreen } from './PostFindScreen';

@@ -1,0 +1,1 @@
+export { SharedSpotScreen } from './SharedSpotScreen';
