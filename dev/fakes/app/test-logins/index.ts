@@ -1,1 +1,1 @@
-export { App as AppWithTestLogins } from '@pinecap/mobile/app';
+export { AppWithTestLogins } from './AppWithTestLogins';
