@@ -5,9 +5,30 @@ const WIDTH = 960;
 const HEIGHT = 720;
 
 const PALETTES = {
-  morning: { sky: '#E4EDC4', haze: '#7FA874', trunk: '#4F7D58', moss: '#4C8347', ground: '#2C5636', leaf: '#8DBB5E' },
-  afternoon: { sky: '#FFEBBE', haze: '#E3B066', trunk: '#B07B3F', moss: '#8A8F3C', ground: '#565C2A', leaf: '#D9A03F' },
-  dusk: { sky: '#8DBDB4', haze: '#35666A', trunk: '#24494F', moss: '#2F6B50', ground: '#1B4038', leaf: '#63A375' },
+  morning: {
+    sky: '#E4EDC4',
+    haze: '#7FA874',
+    trunk: '#4F7D58',
+    moss: '#4C8347',
+    ground: '#2C5636',
+    leaf: '#8DBB5E',
+  },
+  afternoon: {
+    sky: '#FFEBBE',
+    haze: '#E3B066',
+    trunk: '#B07B3F',
+    moss: '#8A8F3C',
+    ground: '#565C2A',
+    leaf: '#D9A03F',
+  },
+  dusk: {
+    sky: '#8DBDB4',
+    haze: '#35666A',
+    trunk: '#24494F',
+    moss: '#2F6B50',
+    ground: '#1B4038',
+    leaf: '#63A375',
+  },
 };
 type Palette = (typeof PALETTES)['morning'];
 

@@ -15,7 +15,9 @@ export function AppWithTestLogins({ services }: { services: AppServices }) {
   const [logins, setLogins] = useState<Logins | null>(null);
 
   function openDialog() {
-    loadLogins(services).then(setLogins, () => showToast('Test logins need the dev server', 'error'));
+    loadLogins(services).then(setLogins, () =>
+      showToast('Test logins need the dev server', 'error'),
+    );
   }
 
   async function switchLogin(login: Credentials | null) {
@@ -30,7 +32,9 @@ export function AppWithTestLogins({ services }: { services: AppServices }) {
       <Touchable aria-label="Test logins" onPress={openDialog} style={styles.handle}>
         <View style={styles.indicator} />
       </Touchable>
-      {logins && <LoginDialog logins={logins} onSelect={switchLogin} onClose={() => setLogins(null)} />}
+      {logins && (
+        <LoginDialog logins={logins} onSelect={switchLogin} onClose={() => setLogins(null)} />
+      )}
     </View>
   );
 }
@@ -45,5 +49,10 @@ const useStyles = createUseStyles((colors) => ({
     alignItems: 'center',
     paddingVertical: spacing.md,
   },
-  indicator: { width: 5, height: sizes.touchTarget, borderRadius: radii.round, backgroundColor: colors.highlight },
+  indicator: {
+    width: 5,
+    height: sizes.touchTarget,
+    borderRadius: radii.round,
+    backgroundColor: colors.highlight,
+  },
 }));

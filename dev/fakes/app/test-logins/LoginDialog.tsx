@@ -10,7 +10,11 @@ interface LoginDialogProps {
   onClose: () => void;
 }
 
-export function LoginDialog({ logins: { testLogins, ownLogin, currentToken }, onSelect, onClose }: LoginDialogProps) {
+export function LoginDialog({
+  logins: { testLogins, ownLogin, currentToken },
+  onSelect,
+  onClose,
+}: LoginDialogProps) {
   const styles = useStyles();
   return (
     <Modal transparent animationType="fade" aria-label="Test logins" onRequestClose={onClose}>
@@ -23,7 +27,9 @@ export function LoginDialog({ logins: { testLogins, ownLogin, currentToken }, on
             <RadioRow
               key={login.token}
               title={login.account.name}
-              subtitle={login === ownLogin ? 'Your own account' : `Code ${login.account.friendCode}`}
+              subtitle={
+                login === ownLogin ? 'Your own account' : `Code ${login.account.friendCode}`
+              }
               isSelected={login.token === currentToken}
               onSelect={() => onSelect(login)}
             />
@@ -39,7 +45,20 @@ export function LoginDialog({ logins: { testLogins, ownLogin, currentToken }, on
 }
 
 const useStyles = createUseStyles((colors) => ({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.page, backgroundColor: colors.scrim },
-  dialog: { flexGrow: 0, width: '100%', maxWidth: 400, maxHeight: '88%', borderRadius: radii.card, backgroundColor: colors.background },
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.page,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '88%',
+    borderRadius: radii.card,
+    backgroundColor: colors.background,
+  },
   content: { gap: spacing.md, padding: spacing.lg },
 }));

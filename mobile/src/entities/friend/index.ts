@@ -1,4 +1,10 @@
-export { refreshFriends, removeCachedFriend, useFriends, useHasNewFriends, useMarkFriendsSeen } from './api/friend.queries';
+export {
+  refreshFriends,
+  removeCachedFriend,
+  useFriends,
+  useHasNewFriends,
+  useMarkFriendsSeen,
+} from './api/friend.queries';
 export { useBlockedAccounts, refreshBlockedAccounts } from './api/block.queries';
 export {
   refreshSharedSpots,

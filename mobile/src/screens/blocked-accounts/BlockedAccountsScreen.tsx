@@ -27,9 +27,22 @@ export function BlockedAccountsScreen() {
             onPress={() => setSelectedAccount(account)}
           />
         )}
-        emptyState={<ContentState icon="cancel" title={t('blocked.emptyTitle')} message={t('blocked.emptyMessage')} />}
+        emptyState={
+          <ContentState
+            icon="cancel"
+            title={t('blocked.emptyTitle')}
+            message={t('blocked.emptyMessage')}
+          />
+        }
       />
-      {selectedAccount && <RelationSheet change="unblock" account={selectedAccount} onDone={closeSheet} onClose={closeSheet} />}
+      {selectedAccount && (
+        <RelationSheet
+          change="unblock"
+          account={selectedAccount}
+          onDone={closeSheet}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,14 @@ import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useAppNavigation, useRouteParams } from '@pinecap/mobile/shared/navigation';
 import { useCredentials } from '@pinecap/mobile/shared/session';
 import { spacing } from '@pinecap/mobile/shared/theme';
-import { ContentState, IconButton, Notice, QueryState, Screen, Text } from '@pinecap/mobile/shared/ui';
+import {
+  ContentState,
+  IconButton,
+  Notice,
+  QueryState,
+  Screen,
+  Text,
+} from '@pinecap/mobile/shared/ui';
 import { StyleSheet, View } from 'react-native';
 import { FullPhoto } from './FullPhoto';
 
@@ -19,7 +26,11 @@ export function FindScreen() {
   return (
     <Screen title={t('page.title')}>
       {query.data === null ? (
-        <ContentState icon="eye-off-outline" title={t('page.unavailableTitle')} message={t('page.unavailableMessage')} />
+        <ContentState
+          icon="eye-off-outline"
+          title={t('page.unavailableTitle')}
+          message={t('page.unavailableMessage')}
+        />
       ) : (
         <QueryState query={query} />
       )}
@@ -35,9 +46,16 @@ function FindPage({ find }: { find: Find }) {
   const isOwn = useCredentials().account.id === find.userId;
 
   const headerAction = isOwn ? (
-    <IconButton icon="pencil-outline" label={t('form.editTitle')} onPress={() => navigation.navigate('EditFind', { find })} />
+    <IconButton
+      icon="pencil-outline"
+      label={t('form.editTitle')}
+      onPress={() => navigation.navigate('EditFind', { find })}
+    />
   ) : (
-    <ModerationMenu account={{ id: find.userId, name: find.userName }} content={{ contentType: 'find', contentId: find.id }} />
+    <ModerationMenu
+      account={{ id: find.userId, name: find.userName }}
+      content={{ contentType: 'find', contentId: find.id }}
+    />
   );
 
   return (
@@ -55,7 +73,13 @@ function FindPage({ find }: { find: Find }) {
         </View>
       </View>
       <Notice message={t('page.nameNotice', { name: isOwn ? t('you') : find.userName })} />
-      <LocationSection name={find.species} lat={find.lat} lon={find.lon} isOwn={isOwn} tileLayers={tileLayers} />
+      <LocationSection
+        name={find.species}
+        lat={find.lat}
+        lon={find.lon}
+        isOwn={isOwn}
+        tileLayers={tileLayers}
+      />
       {isOwn && <DeleteFindButton find={find} />}
     </Screen>
   );
@@ -63,5 +87,11 @@ function FindPage({ find }: { find: Find }) {
 
 const styles = StyleSheet.create({
   summary: { gap: 2 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 });

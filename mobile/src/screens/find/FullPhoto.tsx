@@ -21,7 +21,11 @@ export function FullPhoto({ find }: { find: Find }) {
         onLoad={({ source }) => setPhotoRatio(source.width / source.height)}
         style={StyleSheet.absoluteFill}
       />
-      <FindPhoto path={find.photoUrl} accessibilityLabel={t('page.photo')} style={styles.fullSize} />
+      <FindPhoto
+        path={find.photoUrl}
+        accessibilityLabel={t('page.photo')}
+        style={styles.fullSize}
+      />
     </View>
   );
 }

@@ -5,7 +5,13 @@ import { FindList } from '@pinecap/mobile/features/browse-community';
 import { useTranslation, useUnits } from '@pinecap/mobile/shared/i18n';
 import { useAppNavigation } from '@pinecap/mobile/shared/navigation';
 import { shadows, sizes, spacing } from '@pinecap/mobile/shared/theme';
-import { Button, ContentState, Screen, SegmentedControl, useBottomInset } from '@pinecap/mobile/shared/ui';
+import {
+  Button,
+  ContentState,
+  Screen,
+  SegmentedControl,
+  useBottomInset,
+} from '@pinecap/mobile/shared/ui';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapCenterNotice } from './MapCenterNotice';
@@ -34,7 +40,9 @@ export function FindsScreen() {
       icon="basket-outline"
       title={t(`empty.${feedName}.title`, { distance: formatDistance(NEARBY_RADIUS_METERS) })}
       message={t(`empty.${feedName}.message`)}
-      action={isNearby ? { label: t('empty.seeLatest'), onPress: () => setFeedName('latest') } : undefined}
+      action={
+        isNearby ? { label: t('empty.seeLatest'), onPress: () => setFeedName('latest') } : undefined
+      }
     />
   );
 
@@ -68,5 +76,10 @@ export function FindsScreen() {
 
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
-  postButton: { position: 'absolute', right: spacing.page, paddingHorizontal: spacing.xl, boxShadow: shadows.floating },
+  postButton: {
+    position: 'absolute',
+    right: spacing.page,
+    paddingHorizontal: spacing.xl,
+    boxShadow: shadows.floating,
+  },
 });

@@ -24,7 +24,10 @@ export function WallScreen() {
             icon="map-marker-outline"
             title={t('wall.emptyTitle')}
             message={t('wall.emptyMessage')}
-            action={{ label: t('wall.shareSpot'), onPress: () => navigation.popTo('Tabs', { screen: 'Spots' }) }}
+            action={{
+              label: t('wall.shareSpot'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Spots' }),
+            }}
           />
         }
       />

@@ -19,7 +19,10 @@ export function WallStrip({ query }: { query: PagedQuery<SharedSpot> }) {
   if (!spots && (query.isError || query.isPaused)) return null;
   return (
     <View style={styles.section}>
-      <SectionHeader title={t('wall.title')} action={{ label: t('wall.seeAll'), onPress: () => navigation.navigate('Wall') }} />
+      <SectionHeader
+        title={t('wall.title')}
+        action={{ label: t('wall.seeAll'), onPress: () => navigation.navigate('Wall') }}
+      />
       {!spots && <Skeleton rowCount={1} />}
       {spots?.length === 0 && (
         <Text variant="caption" color="textSecondary">
@@ -27,9 +30,18 @@ export function WallStrip({ query }: { query: PagedQuery<SharedSpot> }) {
         </Text>
       )}
       {spots && spots.length > 0 && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.cards}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.cards}
+        >
           {spots.slice(0, MAX_SPOT_COUNT).map((spot) => (
-            <Touchable key={spot.id} onPress={() => navigation.navigate('SharedSpot', { spotId: spot.id })} style={styles.card}>
+            <Touchable
+              key={spot.id}
+              onPress={() => navigation.navigate('SharedSpot', { spotId: spot.id })}
+              style={styles.card}
+            >
               <Avatar icon="map-marker" />
               <View style={styles.texts}>
                 <Text variant="label" numberOfLines={1}>

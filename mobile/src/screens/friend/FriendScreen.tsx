@@ -6,7 +6,15 @@ import { ModerationMenu } from '@pinecap/mobile/features/moderate';
 import { formatDate, useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useRouteParams } from '@pinecap/mobile/shared/navigation';
 import { spacing } from '@pinecap/mobile/shared/theme';
-import { Avatar, ContentState, Notice, QueryState, Screen, SectionHeader, Text } from '@pinecap/mobile/shared/ui';
+import {
+  Avatar,
+  ContentState,
+  Notice,
+  QueryState,
+  Screen,
+  SectionHeader,
+  Text,
+} from '@pinecap/mobile/shared/ui';
 import { useQueryClient } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { FriendSpots } from './FriendSpots';
@@ -19,7 +27,11 @@ export function FriendScreen() {
   if (friend) return <FriendPage friend={friend} />;
   return (
     <Screen title={t('page.title')}>
-      {query.data ? <ContentState icon="account-off-outline" title={t('page.unavailable')} /> : <QueryState query={query} />}
+      {query.data ? (
+        <ContentState icon="account-off-outline" title={t('page.unavailable')} />
+      ) : (
+        <QueryState query={query} />
+      )}
     </Screen>
   );
 }
@@ -47,12 +59,20 @@ function FriendPage({ friend }: { friend: Friend }) {
   );
 
   return (
-    <Screen title={t('page.title')} isScrollable={false} headerAction={<ModerationMenu account={friend} />}>
+    <Screen
+      title={t('page.title')}
+      isScrollable={false}
+      headerAction={<ModerationMenu account={friend} />}
+    >
       <FindList
         query={finds}
         header={header}
-        emptyState={<Notice icon="basket-outline" message={t('page.noFinds', { name: friend.name })} />}
-        onRefresh={() => Promise.all([refreshFriends(queryClient), refreshSharedSpots(queryClient)])}
+        emptyState={
+          <Notice icon="basket-outline" message={t('page.noFinds', { name: friend.name })} />
+        }
+        onRefresh={() =>
+          Promise.all([refreshFriends(queryClient), refreshSharedSpots(queryClient)])
+        }
       />
     </Screen>
   );

@@ -23,7 +23,10 @@ export function FriendSpots({ friend }: { friend: Friend }) {
         <SharedSpotRow key={spot.id} spot={spot} caption={formatSpotCaption(spot)} />
       ))}
       {spots.length > rowCount && (
-        <TextButton label={t('page.moreSpots')} onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)} />
+        <TextButton
+          label={t('page.moreSpots')}
+          onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
+        />
       )}
     </>
   );

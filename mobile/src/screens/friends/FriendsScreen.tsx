@@ -19,12 +19,19 @@ export function FriendsScreen() {
       <FriendCodeCard />
       <AddFriendForm />
       {friends?.length === 0 ? (
-        <ContentState icon="account-multiple-outline" title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
+        <ContentState
+          icon="account-multiple-outline"
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+        />
       ) : (
         <SectionHeader title={t('list.title')} />
       )}
       {!friends && <QueryState query={query} skeletonRowCount={2} />}
-      {friends && [...friends].sort(compareFriends).map((friend) => <FriendRow key={friend.id} friend={friend} />)}
+      {friends &&
+        [...friends]
+          .sort(compareFriends)
+          .map((friend) => <FriendRow key={friend.id} friend={friend} />)}
     </Screen>
   );
 }

@@ -6,5 +6,12 @@ import { useRouteParams } from '@pinecap/mobile/shared/navigation';
 export function EditFindScreen() {
   const { find } = useRouteParams<'EditFind'>();
   const tileLayers = useTileLayers();
-  return <FindForm isEditing initialValues={createEditValues(find)} PhotoPicker={PhotoPicker} tileLayers={tileLayers} />;
+  return (
+    <FindForm
+      isEditing
+      initialValues={createEditValues(find)}
+      PhotoPicker={PhotoPicker}
+      tileLayers={tileLayers}
+    />
+  );
 }

@@ -10,5 +10,7 @@ export function PostFindScreen() {
   const tileLayers = useTileLayers();
   const [analysisValues] = useState(() => analysis && createAnalysisValues(randomUUID(), analysis));
   if (!analysisValues) return <DraftFindForm PhotoPicker={PhotoPicker} tileLayers={tileLayers} />;
-  return <FindForm initialValues={analysisValues} PhotoPicker={PhotoPicker} tileLayers={tileLayers} />;
+  return (
+    <FindForm initialValues={analysisValues} PhotoPicker={PhotoPicker} tileLayers={tileLayers} />
+  );
 }

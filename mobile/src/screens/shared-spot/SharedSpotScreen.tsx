@@ -7,7 +7,15 @@ import { ModerationMenu } from '@pinecap/mobile/features/moderate';
 import { formatDate, useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useAppNavigation, useRouteParams } from '@pinecap/mobile/shared/navigation';
 import { useCredentials } from '@pinecap/mobile/shared/session';
-import { Avatar, ContentState, IconButton, QueryState, Row, Screen, Text } from '@pinecap/mobile/shared/ui';
+import {
+  Avatar,
+  ContentState,
+  IconButton,
+  QueryState,
+  Row,
+  Screen,
+  Text,
+} from '@pinecap/mobile/shared/ui';
 
 export function SharedSpotScreen() {
   const { t } = useTranslation('finds');
@@ -16,7 +24,11 @@ export function SharedSpotScreen() {
   return (
     <Screen title={t('spot.title')}>
       {query.data === null ? (
-        <ContentState icon="map-marker-off-outline" title={t('spot.unavailableTitle')} message={t('page.unavailableMessage')} />
+        <ContentState
+          icon="map-marker-off-outline"
+          title={t('spot.unavailableTitle')}
+          message={t('page.unavailableMessage')}
+        />
       ) : (
         <QueryState query={query} />
       )}
@@ -32,9 +44,16 @@ function SharedSpotPage({ spot }: { spot: SharedSpot }) {
   const isOwn = useCredentials().account.id === spot.ownerId;
 
   const headerAction = isOwn ? (
-    <IconButton icon="pencil-outline" label={t('spot.openOwn')} onPress={() => navigation.replace('SpotDetail', { spotId: spot.id })} />
+    <IconButton
+      icon="pencil-outline"
+      label={t('spot.openOwn')}
+      onPress={() => navigation.replace('SpotDetail', { spotId: spot.id })}
+    />
   ) : (
-    <ModerationMenu account={{ id: spot.ownerId, name: spot.ownerName }} content={{ contentType: 'spot', contentId: spot.id }} />
+    <ModerationMenu
+      account={{ id: spot.ownerId, name: spot.ownerName }}
+      content={{ contentType: 'spot', contentId: spot.id }}
+    />
   );
 
   return (
@@ -49,7 +68,13 @@ function SharedSpotPage({ spot }: { spot: SharedSpot }) {
         subtitle={t('spot.savedOn', { date: formatDate(spot.createdAt) })}
         trailing={<VisibilityTag visibility={spot.onWall ? 'public' : 'friends'} />}
       />
-      <LocationSection name={spot.name} lat={spot.lat} lon={spot.lon} isOwn={isOwn} tileLayers={tileLayers} />
+      <LocationSection
+        name={spot.name}
+        lat={spot.lat}
+        lon={spot.lon}
+        isOwn={isOwn}
+        tileLayers={tileLayers}
+      />
     </Screen>
   );
 }

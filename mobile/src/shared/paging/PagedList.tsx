@@ -62,7 +62,9 @@ export function PagedList<Item extends { id: string }>({
 function NextPageState<Item>({ query }: { query: PagedQuery<Item> }) {
   const { t } = useTranslation();
   if (query.isPaused)
-    return <Notice icon="cloud-off-outline" title={t('needsInternet')} message={t('offlineHint')} />;
+    return (
+      <Notice icon="cloud-off-outline" title={t('needsInternet')} message={t('offlineHint')} />
+    );
   if (query.isFetchNextPageError && !query.isFetching)
     return <RetryNotice error={query.error} onRetry={query.fetchNextPage} />;
   return <Skeleton rowCount={1} />;

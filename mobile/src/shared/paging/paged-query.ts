@@ -1,6 +1,11 @@
 import type { Page } from '@pinecap/contracts/common';
 import { useServices } from '@pinecap/mobile/shared/platform';
-import { type InfiniteData, type QueryClient, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
 
 const PAGE_SIZE = 20;
 
@@ -19,7 +24,10 @@ function flattenPages<Item>({ pages }: CachedPages<Item>): Item[] {
 }
 
 /** Loads a list route page by page. Its `data` is all the items loaded so far. */
-export function usePagedQuery<Item>(keyPrefix: QueryKey, { path, params, isEnabled = true }: PagedRequest) {
+export function usePagedQuery<Item>(
+  keyPrefix: QueryKey,
+  { path, params, isEnabled = true }: PagedRequest,
+) {
   const { api } = useServices();
   return useInfiniteQuery({
     queryKey: [...keyPrefix, path, params],
@@ -48,7 +56,11 @@ export function findCachedItem<Item extends { id: string }>(
 }
 
 /** Applies `updateItems` to each page of each cached list under `keyPrefix`. */
-export function updateCachedItems<Item>(queryClient: QueryClient, keyPrefix: QueryKey, updateItems: (items: Item[]) => Item[]): void {
+export function updateCachedItems<Item>(
+  queryClient: QueryClient,
+  keyPrefix: QueryKey,
+  updateItems: (items: Item[]) => Item[],
+): void {
   const updatePage = (page: Page<Item>) => ({ ...page, items: updateItems(page.items) });
   queryClient.setQueriesData<CachedPages<Item>>(
     { queryKey: keyPrefix },

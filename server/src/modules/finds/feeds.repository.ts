@@ -54,7 +54,12 @@ export function listNearbyFinds(database: Database, request: FeedRequest, center
   });
 }
 
-function selectNearbyFinds(database: Database, request: FeedRequest, center: Point, box: BoundingBox) {
+function selectNearbyFinds(
+  database: Database,
+  request: FeedRequest,
+  center: Point,
+  box: BoundingBox,
+) {
   const matchesIndex = sql<SqlBool>`
     get_grid_index(finds.lat) between get_grid_index(${box.south}) and get_grid_index(${box.north})
     and get_grid_index(finds.lon) between get_grid_index(${box.west}) and get_grid_index(${box.east})

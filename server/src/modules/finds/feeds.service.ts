@@ -16,7 +16,10 @@ export class FeedsService {
     return createFeedPage(await repository.listLatestFinds(this.database, request), query);
   }
 
-  async listNearbyFinds(viewerId: string, { lat, lon, ...query }: NearbyQuery): Promise<Page<Find>> {
+  async listNearbyFinds(
+    viewerId: string,
+    { lat, lon, ...query }: NearbyQuery,
+  ): Promise<Page<Find>> {
     const request = createFeedRequest(viewerId, query);
     const rows = await repository.listNearbyFinds(this.database, request, { lat, lon });
     return createFeedPage(rows, query);

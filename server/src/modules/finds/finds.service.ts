@@ -31,7 +31,12 @@ export class FindsService {
     return mapFind(requireFound(row, 'find'));
   }
 
-  async readPhoto(viewerId: string, findId: string, photoId: string, size: PhotoSize): Promise<Buffer> {
+  async readPhoto(
+    viewerId: string,
+    findId: string,
+    photoId: string,
+    size: PhotoSize,
+  ): Promise<Buffer> {
     const find = await this.getFind(viewerId, findId);
     if (find.photoId !== photoId) throw new ApiError('not_found', 'photo not found');
     return this.photos.readPhoto(find.photoId, size);

@@ -9,7 +9,10 @@ export function findCodeOwner(database: Database, friendCode: string, requesterI
     .where(
       'id',
       'not in',
-      database.selectFrom('friendRemovals').select('removerId').where('removedId', '=', requesterId),
+      database
+        .selectFrom('friendRemovals')
+        .select('removerId')
+        .where('removedId', '=', requesterId),
     )
     .where(
       'id',

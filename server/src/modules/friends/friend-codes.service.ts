@@ -35,7 +35,11 @@ export class FriendCodesService {
   constructor(private readonly dependencies: CoreDependencies) {}
 
   /** Counts the attempt before the lookup, so parallel guesses cannot exceed the limits. */
-  resolveCode(accountId: string, friendCode: string, clientAddress: string): Promise<PublicProfile> {
+  resolveCode(
+    accountId: string,
+    friendCode: string,
+    clientAddress: string,
+  ): Promise<PublicProfile> {
     const { database, rateLimiter } = this.dependencies;
     const addressKey = getAddressKey(clientAddress);
     return this.queueLookup(async () => {

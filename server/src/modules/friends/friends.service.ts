@@ -14,7 +14,11 @@ export class FriendsService {
     private readonly friendCodes: FriendCodesService,
   ) {}
 
-  async addFriend(accountId: string, friendCode: string, clientAddress: string): Promise<AddedFriend> {
+  async addFriend(
+    accountId: string,
+    friendCode: string,
+    clientAddress: string,
+  ): Promise<AddedFriend> {
     const { database, getTime } = this.dependencies;
     const friend = await this.friendCodes.resolveCode(accountId, friendCode, clientAddress);
     if (friend.id === accountId)
@@ -69,6 +73,9 @@ async function validateNewFriendship(transaction: Database, accountId: string, f
     throw new ApiError('conflict', 'friendCode: belongs to an account that the caller has blocked');
   for (const id of [accountId, friendId]) {
     if ((await repository.countFriends(transaction, id)) >= MAX_FRIEND_COUNT)
-      throw new ApiError('limit_reached', `an account can have at most ${MAX_FRIEND_COUNT} friends`);
+      throw new ApiError(
+        'limit_reached',
+        `an account can have at most ${MAX_FRIEND_COUNT} friends`,
+      );
   }
 }

@@ -21,7 +21,11 @@ export class SharedSpotsService {
     return getNewestPage(repository.selectFriendSpots(this.database, viewerId), query);
   }
 
-  async listFriendSpots(viewerId: string, friendId: string, query: PageQuery): Promise<Page<SharedSpot>> {
+  async listFriendSpots(
+    viewerId: string,
+    friendId: string,
+    query: PageQuery,
+  ): Promise<Page<SharedSpot>> {
     if (!(await areFriends(this.database, viewerId, friendId)))
       throw new ApiError('not_found', 'friend not found');
     return getNewestPage(repository.selectFriendSpots(this.database, viewerId, friendId), query);

@@ -44,15 +44,22 @@ export function useFind(findId: string) {
 
 export function cacheFind(queryClient: QueryClient, find: Find): void {
   queryClient.setQueryData([...ITEM_KEY, find.id], find);
-  updateCachedItems<Find>(queryClient, LIST_KEY, (finds) => finds.map((cachedFind) => (cachedFind.id === find.id ? find : cachedFind)));
+  updateCachedItems<Find>(queryClient, LIST_KEY, (finds) =>
+    finds.map((cachedFind) => (cachedFind.id === find.id ? find : cachedFind)),
+  );
 }
 
 export function refreshFinds(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ROOT_KEY });
 }
 
-export function removeCachedFinds(queryClient: QueryClient, isRemoved: (find: Find) => boolean): void {
-  updateCachedItems<Find>(queryClient, LIST_KEY, (finds) => finds.filter((find) => !isRemoved(find)));
+export function removeCachedFinds(
+  queryClient: QueryClient,
+  isRemoved: (find: Find) => boolean,
+): void {
+  updateCachedItems<Find>(queryClient, LIST_KEY, (finds) =>
+    finds.filter((find) => !isRemoved(find)),
+  );
   queryClient.setQueriesData<Find | null>({ queryKey: ITEM_KEY }, (find) =>
     find && isRemoved(find) ? null : find,
   );

@@ -10,5 +10,11 @@ export const VISIBILITY_ICONS: Record<Visibility, IconName> = {
 
 export function VisibilityTag({ visibility }: { visibility: Visibility }) {
   const { t } = useTranslation('finds');
-  return <Tag tone="accent" icon={VISIBILITY_ICONS[visibility]} label={t(`visibility.${visibility}.label`)} />;
+  return (
+    <Tag
+      tone="accent"
+      icon={VISIBILITY_ICONS[visibility]}
+      label={t(`visibility.${visibility}.label`)}
+    />
+  );
 }

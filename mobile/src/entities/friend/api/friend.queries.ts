@@ -54,5 +54,7 @@ export function refreshFriends(queryClient: QueryClient): Promise<void> {
 }
 
 export function removeCachedFriend(queryClient: QueryClient, friendId: string): void {
-  queryClient.setQueryData<Friend[]>(FRIENDS_KEY, (friends) => friends?.filter(({ id }) => id !== friendId));
+  queryClient.setQueryData<Friend[]>(FRIENDS_KEY, (friends) =>
+    friends?.filter(({ id }) => id !== friendId),
+  );
 }

@@ -59,7 +59,10 @@ export function refreshSharedSpots(queryClient: QueryClient): Promise<void> {
 }
 
 /** Erases the matching spots from memory and from the offline copy. */
-export function removeCachedSpots(queryClient: QueryClient, isRemoved: (spot: SharedSpot) => boolean): void {
+export function removeCachedSpots(
+  queryClient: QueryClient,
+  isRemoved: (spot: SharedSpot) => boolean,
+): void {
   const filterSpots = (spots: SharedSpot[]) => spots.filter((spot) => !isRemoved(spot));
   updateCachedItems(queryClient, WALL_KEY, filterSpots);
   queryClient.setQueryData<SharedSpot[]>(FRIEND_SPOTS_KEY, (spots) => spots && filterSpots(spots));

@@ -11,9 +11,12 @@ export function useAddFriend() {
   const { api } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: async (friendCode: string) => (await api.post<AddedFriend>('/friends', { friendCode })).data,
+    mutationFn: async (friendCode: string) =>
+      (await api.post<AddedFriend>('/friends', { friendCode })).data,
     onSuccess({ name, wasAlreadyFriend }) {
-      showToast(i18n.t(wasAlreadyFriend ? 'friends:add.alreadyFriend' : 'friends:add.added', { name }));
+      showToast(
+        i18n.t(wasAlreadyFriend ? 'friends:add.alreadyFriend' : 'friends:add.added', { name }),
+      );
       void refreshFriends(queryClient);
       void refreshSharedSpots(queryClient);
       void refreshFinds(queryClient);

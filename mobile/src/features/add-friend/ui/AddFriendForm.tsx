@@ -52,12 +52,21 @@ export function AddFriendForm() {
             returnKeyType="done"
             trailing={
               hasCamera && (
-                <IconButton icon="qrcode-scan" label={t('scan.title')} onPress={() => navigation.navigate('ScanFriendCode')} />
+                <IconButton
+                  icon="qrcode-scan"
+                  label={t('scan.title')}
+                  onPress={() => navigation.navigate('ScanFriendCode')}
+                />
               )
             }
           />
         </View>
-        <Button label={t('add.submit')} isLoading={addition.isPending} onPress={submitForm} style={styles.button} />
+        <Button
+          label={t('add.submit')}
+          isLoading={addition.isPending}
+          onPress={submitForm}
+          style={styles.button}
+        />
       </View>
       {errorMessage !== null && (
         <Text role="alert" variant="caption" color="danger">

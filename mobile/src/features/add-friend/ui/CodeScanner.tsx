@@ -89,7 +89,13 @@ function useCameraPermission() {
 }
 
 const useStyles = createUseStyles((colors) => ({
-  viewfinder: { width: '100%', aspectRatio: 1, overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.media },
+  viewfinder: {
+    width: '100%',
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.media,
+  },
   target: {
     position: 'absolute',
     top: '18%',

@@ -30,5 +30,11 @@ export function InvitationListener() {
 export function InvitationPrompt() {
   const [pendingCode, setPendingCode] = usePreference(pendingCodePreference);
   if (!pendingCode) return null;
-  return <InvitationSheet key={pendingCode} friendCode={pendingCode} onClose={() => setPendingCode(null)} />;
+  return (
+    <InvitationSheet
+      key={pendingCode}
+      friendCode={pendingCode}
+      onClose={() => setPendingCode(null)}
+    />
+  );
 }

@@ -33,7 +33,11 @@ export function InvitationSheet({ friendCode, onClose }: InvitationSheetProps) {
   if (!inviter || rejectionMessage) {
     return (
       <Sheet isOpen title={t('invitation.title')} onClose={onClose}>
-        {rejectionMessage ? <Text color="textSecondary">{rejectionMessage}</Text> : <QueryState query={lookup} skeletonRowCount={1} />}
+        {rejectionMessage ? (
+          <Text color="textSecondary">{rejectionMessage}</Text>
+        ) : (
+          <QueryState query={lookup} skeletonRowCount={1} />
+        )}
         <Button variant="neutral" label={t('common:actions.close')} onPress={onClose} />
       </Sheet>
     );
@@ -41,8 +45,14 @@ export function InvitationSheet({ friendCode, onClose }: InvitationSheetProps) {
   return (
     <Sheet isOpen title={t('invitation.confirmTitle', { name: inviter.name })} onClose={onClose}>
       <Text color="textSecondary">{t('invitation.message', { name: inviter.name })}</Text>
-      {addition.isError && <Notice tone="danger" message={getAddFriendErrorMessage(addition.error)} />}
-      <Button label={t('invitation.confirm')} isLoading={addition.isPending} onPress={acceptInvitation} />
+      {addition.isError && (
+        <Notice tone="danger" message={getAddFriendErrorMessage(addition.error)} />
+      )}
+      <Button
+        label={t('invitation.confirm')}
+        isLoading={addition.isPending}
+        onPress={acceptInvitation}
+      />
       <Button variant="neutral" label={t('invitation.decline')} onPress={onClose} />
     </Sheet>
   );
@@ -64,7 +74,8 @@ function useInviter(friendCode: string) {
   });
 
   function getRejectionMessage(): string | undefined {
-    if (lookup.isError && !isTransientError(lookup.error)) return getAddFriendErrorMessage(lookup.error);
+    if (lookup.isError && !isTransientError(lookup.error))
+      return getAddFriendErrorMessage(lookup.error);
     if (lookup.data?.id === accountId) return t('add.ownCode');
     const friend = friends?.find(({ id }) => id === lookup.data?.id);
     return friend && t('add.alreadyFriend', { name: friend.name });

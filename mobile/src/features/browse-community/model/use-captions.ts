@@ -21,7 +21,11 @@ export function useCaptions() {
 
   return {
     formatFindCaption: (find: Find) =>
-      joinWithDistance([getOwnerLabel(find.userId, find.userName), formatRelativeTime(find.createdAt)], find),
-    formatSpotCaption: (spot: SharedSpot) => joinWithDistance([getOwnerLabel(spot.ownerId, spot.ownerName)], spot),
+      joinWithDistance(
+        [getOwnerLabel(find.userId, find.userName), formatRelativeTime(find.createdAt)],
+        find,
+      ),
+    formatSpotCaption: (spot: SharedSpot) =>
+      joinWithDistance([getOwnerLabel(spot.ownerId, spot.ownerName)], spot),
   };
 }

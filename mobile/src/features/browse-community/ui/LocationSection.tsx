@@ -21,7 +21,10 @@ export function LocationSection({ name, lat, lon, isOwn, tileLayers }: LocationS
   const point = { lat, lon };
 
   function showOnMap() {
-    navigation.popTo('Tabs', { screen: 'Map', params: { target: { point, name, zoom: POINT_ZOOM } } });
+    navigation.popTo('Tabs', {
+      screen: 'Map',
+      params: { target: { point, name, zoom: POINT_ZOOM } },
+    });
   }
 
   function saveAsSpot() {
@@ -31,13 +34,32 @@ export function LocationSection({ name, lat, lon, isOwn, tileLayers }: LocationS
   return (
     <>
       <Touchable aria-label={t('location.showOnMap')} onPress={showOnMap}>
-        <StaticMap point={point} pinKind={isOwn ? 'own' : 'friend'} tileLayers={tileLayers} height={160} />
+        <StaticMap
+          point={point}
+          pinKind={isOwn ? 'own' : 'friend'}
+          tileLayers={tileLayers}
+          height={160}
+        />
       </Touchable>
       <CoordinatesButton point={point} />
-      <Button icon="navigation-variant" label={t('location.go')} onPress={() => navigation.navigate('Go', { name, point })} />
+      <Button
+        icon="navigation-variant"
+        label={t('location.go')}
+        onPress={() => navigation.navigate('Go', { name, point })}
+      />
       <ButtonRow>
-        <Button variant="secondary" icon="map-marker-plus-outline" label={t('location.saveAsSpot')} onPress={saveAsSpot} />
-        <Button variant="secondary" icon="car-outline" label={t('location.directions')} onPress={() => openDirections(point)} />
+        <Button
+          variant="secondary"
+          icon="map-marker-plus-outline"
+          label={t('location.saveAsSpot')}
+          onPress={saveAsSpot}
+        />
+        <Button
+          variant="secondary"
+          icon="car-outline"
+          label={t('location.directions')}
+          onPress={() => openDirections(point)}
+        />
       </ButtonRow>
     </>
   );

@@ -1,6 +1,10 @@
 import type { CreateReportRequest, ReportReason } from '@pinecap/contracts/finds';
 import { refreshFinds, removeCachedFinds } from '@pinecap/mobile/entities/find';
-import { refreshFriends, refreshSharedSpots, removeCachedSpots } from '@pinecap/mobile/entities/friend';
+import {
+  refreshFriends,
+  refreshSharedSpots,
+  removeCachedSpots,
+} from '@pinecap/mobile/entities/friend';
 import { getErrorCode } from '@pinecap/mobile/shared/api';
 import { useServices } from '@pinecap/mobile/shared/platform';
 import { useMutation, useQueryClient } from '@tanstack/react-query';

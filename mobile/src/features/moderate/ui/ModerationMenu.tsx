@@ -37,7 +37,12 @@ export function ModerationMenu({ account, content }: ModerationMenuProps) {
             onPress={() => setSheet('report')}
           />
         ) : (
-          <Row icon="account-minus-outline" title={t('remove.action')} subtitle={t('remove.hint')} onPress={() => setSheet('remove')} />
+          <Row
+            icon="account-minus-outline"
+            title={t('remove.action')}
+            subtitle={t('remove.hint')}
+            onPress={() => setSheet('remove')}
+          />
         )}
         <Row
           icon="cancel"
@@ -47,7 +52,12 @@ export function ModerationMenu({ account, content }: ModerationMenuProps) {
         />
       </Sheet>
       {sheet === 'report' && content && (
-        <ReportSheet content={content} ownerName={account.name} onDone={leaveScreen} onClose={closeSheet} />
+        <ReportSheet
+          content={content}
+          ownerName={account.name}
+          onDone={leaveScreen}
+          onClose={closeSheet}
+        />
       )}
       {(sheet === 'remove' || sheet === 'block') && (
         <RelationSheet change={sheet} account={account} onDone={leaveScreen} onClose={closeSheet} />

@@ -11,7 +11,12 @@ interface RelationSheetProps {
 }
 
 /** Confirms and sends the removal, blocking or unblocking of `account`. */
-export function RelationSheet({ change, account: { id, name }, onDone, onClose }: RelationSheetProps) {
+export function RelationSheet({
+  change,
+  account: { id, name },
+  onDone,
+  onClose,
+}: RelationSheetProps) {
   const { t } = useTranslation('friends');
   const mutation = useChangeRelation(change, id, () => {
     showToast(t(`${change}.done`, { name }));

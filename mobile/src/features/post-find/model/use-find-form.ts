@@ -2,11 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type PhotoSource, type StoredPhoto, useServices } from '@pinecap/mobile/shared/platform';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
-import { CAMERA_LOCATION, findFormSchema, type FindFormValues, type FormPhoto, hasInput } from './find-form';
+import {
+  CAMERA_LOCATION,
+  findFormSchema,
+  type FindFormValues,
+  type FormPhoto,
+  hasInput,
+} from './find-form';
 import { useSaveFind } from './use-save-find';
 
 /** With `onDraftChange`, the input and its photo outlive the form. Without it, both are dropped. */
-export function useFindForm(initialValues: FindFormValues, onDraftChange?: (draft: FindFormValues | null) => void) {
+export function useFindForm(
+  initialValues: FindFormValues,
+  onDraftChange?: (draft: FindFormValues | null) => void,
+) {
   const { photos } = useServices();
   const form = useForm({ resolver: zodResolver(findFormSchema), defaultValues: initialValues });
   const { getValues, setValue, subscribe, formState } = form;
@@ -40,7 +49,8 @@ export function useFindForm(initialValues: FindFormValues, onDraftChange?: (draf
     addPhoto(photo: StoredPhoto, source: PhotoSource) {
       setValue('photo', photo, changeOptions);
       // With a library photo the user may be at home, so they choose the location themselves.
-      if (source === 'camera' && !getValues('location')) setValue('location', CAMERA_LOCATION, changeOptions);
+      if (source === 'camera' && !getValues('location'))
+        setValue('location', CAMERA_LOCATION, changeOptions);
     },
     removePhoto() {
       deleteLocalPhoto(getValues('photo'));

@@ -29,7 +29,11 @@ export function DeleteFindButton({ find }: { find: Find }) {
   });
   return (
     <>
-      <TextButton color="danger" label={t('deletion.action')} onPress={() => setIsConfirming(true)} />
+      <TextButton
+        color="danger"
+        label={t('deletion.action')}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         isOpen={isConfirming}
         isDestructive

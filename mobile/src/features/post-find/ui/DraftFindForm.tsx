@@ -40,7 +40,13 @@ export function DraftFindForm(props: Pick<FindFormProps, 'PhotoPicker' | 'tileLa
 
   return (
     <>
-      <FindForm key={initialValues.id} initialValues={initialValues} notice={notice} onDraftChange={setDraft} {...props} />
+      <FindForm
+        key={initialValues.id}
+        initialValues={initialValues}
+        notice={notice}
+        onDraftChange={setDraft}
+        {...props}
+      />
       <ConfirmSheet
         isOpen={isConfirmingDiscard}
         isDestructive

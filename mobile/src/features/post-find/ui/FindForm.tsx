@@ -23,11 +23,21 @@ export interface FindFormProps {
   onDraftChange?: (draft: FindFormValues | null) => void;
 }
 
-export function FindForm({ initialValues, isEditing, PhotoPicker, tileLayers, notice, onDraftChange }: FindFormProps) {
+export function FindForm({
+  initialValues,
+  isEditing,
+  PhotoPicker,
+  tileLayers,
+  notice,
+  onDraftChange,
+}: FindFormProps) {
   const { t } = useTranslation(['finds', 'common']);
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const { form, saving, submitForm, addPhoto, removePhoto } = useFindForm(initialValues, onDraftChange);
+  const { form, saving, submitForm, addPhoto, removePhoto } = useFindForm(
+    initialValues,
+    onDraftChange,
+  );
   const { isDirty, errors } = form.formState;
   const successMessage = t(isEditing ? 'form.saved' : 'form.posted');
 
@@ -40,9 +50,16 @@ export function FindForm({ initialValues, isEditing, PhotoPicker, tileLayers, no
   const footer = (
     <>
       {!isOnline && (
-        <Notice tone="warning" icon="cloud-off-outline" title={t('common:needsInternet')} message={onDraftChange && t('form.offlineDraft')} />
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          title={t('common:needsInternet')}
+          message={onDraftChange && t('form.offlineDraft')}
+        />
       )}
-      {isOnline && saving.isError && <Notice tone="danger" message={getErrorMessage(saving.error)} />}
+      {isOnline && saving.isError && (
+        <Notice tone="danger" message={getErrorMessage(saving.error)} />
+      )}
       {Object.keys(errors).length > 0 && <FieldError message={t('form.incomplete')} />}
       <Button
         label={t(isEditing ? 'common:actions.save' : 'form.postTitle')}

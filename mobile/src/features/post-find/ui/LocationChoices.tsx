@@ -22,14 +22,22 @@ export function LocationChoices({ selectedChoice, onSelect }: LocationChoicesPro
   const { t } = useTranslation('finds');
   const isStacked = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={t('form.location')} style={[styles.group, !isStacked && styles.inlineGroup]}>
+    <View
+      role="radiogroup"
+      aria-label={t('form.location')}
+      style={[styles.group, !isStacked && styles.inlineGroup]}
+    >
       {CHOICES.map(({ choice, icon }) => (
         <Touchable
           key={choice}
           role="radio"
           aria-checked={choice === selectedChoice}
           onPress={() => onSelect(choice)}
-          style={[styles.choice, isStacked ? styles.stackedChoice : styles.inlineChoice, choice === selectedChoice && styles.selected]}
+          style={[
+            styles.choice,
+            isStacked ? styles.stackedChoice : styles.inlineChoice,
+            choice === selectedChoice && styles.selected,
+          ]}
         >
           <Icon name={icon} color="accent" />
           <Text variant="captionStrong" align="center">

@@ -43,9 +43,14 @@ export function LocationField({ tileLayers }: { tileLayers: MapTileLayer[] }) {
         </Text>
       )}
       <LocationChoices selectedChoice={selectedChoice} onSelect={selectChoice} />
-      {fieldState.error && <FieldError message={t(location ? 'form.positionRequired' : 'form.locationRequired')} />}
+      {fieldState.error && (
+        <FieldError message={t(location ? 'form.positionRequired' : 'form.locationRequired')} />
+      )}
       {selectedChoice === 'gps' && (
-        <GpsMeasurement key={measurementCount} onPoint={(point) => field.onChange({ ...location, point })} />
+        <GpsMeasurement
+          key={measurementCount}
+          onPoint={(point) => field.onChange({ ...location, point })}
+        />
       )}
       {location?.point && (
         <>
@@ -65,7 +70,9 @@ export function LocationField({ tileLayers }: { tileLayers: MapTileLayer[] }) {
       )}
       {openPicker === 'spot' && (
         <SpotPicker
-          onPick={({ name, lat, lon }) => pickLocation({ source: 'spot', point: { lat, lon }, spotName: name })}
+          onPick={({ name, lat, lon }) =>
+            pickLocation({ source: 'spot', point: { lat, lon }, spotName: name })
+          }
           onClose={closePicker}
         />
       )}

@@ -43,8 +43,18 @@ export function PhotoField({ PhotoPicker, onAdd, onRemove }: PhotoFieldProps) {
   const imageProps = { accessibilityLabel: t('page.photo'), style: styles.photo };
   return (
     <View>
-      {'fileName' in photo ? <StoredPhotoImage photo={photo} {...imageProps} /> : <FindPhoto path={photo.photoUrl} {...imageProps} />}
-      <IconButton variant="floating" icon="trash-can-outline" label={t('form.removePhoto')} onPress={onRemove} style={styles.removeButton} />
+      {'fileName' in photo ? (
+        <StoredPhotoImage photo={photo} {...imageProps} />
+      ) : (
+        <FindPhoto path={photo.photoUrl} {...imageProps} />
+      )}
+      <IconButton
+        variant="floating"
+        icon="trash-can-outline"
+        label={t('form.removePhoto')}
+        onPress={onRemove}
+        style={styles.removeButton}
+      />
     </View>
   );
 }

@@ -56,6 +56,12 @@ export function SpeciesField() {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm, marginTop: spacing.xs },
-  suggestion: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.sm },
+  suggestion: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
   names: { flex: 1 },
 });

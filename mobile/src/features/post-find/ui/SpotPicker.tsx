@@ -24,17 +24,30 @@ export function SpotPicker({ onPick, onClose }: SpotPickerProps) {
           <View style={styles.header}>
             <IconButton icon="close" label={t('common:actions.close')} onPress={onClose} />
             <View style={styles.search}>
-              <SearchField label={t('form.searchSpots')} value={searchText} onChangeText={setSearchText} />
+              <SearchField
+                label={t('form.searchSpots')}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
             </View>
           </View>
           <FlatList
             data={searchSpots(spots, searchText)}
             keyExtractor={(spot) => spot.id}
             renderItem={({ item: spot }) => (
-              <Row icon="map-marker" title={spot.name} subtitle={spot.note} subtitleLineCount={1} onPress={() => onPick(spot)} />
+              <Row
+                icon="map-marker"
+                title={spot.name}
+                subtitle={spot.note}
+                subtitleLineCount={1}
+                onPress={() => onPick(spot)}
+              />
             )}
             ListEmptyComponent={
-              <ContentState icon="map-marker-outline" title={t(spots.length === 0 ? 'form.noSpots' : 'form.noMatchingSpots')} />
+              <ContentState
+                icon="map-marker-outline"
+                title={t(spots.length === 0 ? 'form.noSpots' : 'form.noMatchingSpots')}
+              />
             }
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
@@ -48,7 +61,14 @@ export function SpotPicker({ onPick, onClose }: SpotPickerProps) {
 
 const useStyles = createUseStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: spacing.sm, paddingLeft: spacing.xs, paddingRight: spacing.page },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.page,
+  },
   search: { flex: 1 },
   list: { flexGrow: 1, gap: spacing.md, padding: spacing.page },
 }));

@@ -20,8 +20,12 @@ function findRevealedSpot(
 ): OwnSpot | undefined {
   const point = location?.point;
   if (!point || visibility === 'private') return undefined;
-  const isKnownToAudience = (spot: OwnSpot) => spot.onWall || (spot.sharedFriends && visibility === 'friends');
-  return spots.find((spot) => !isKnownToAudience(spot) && getDistanceMeters(spot, point) <= REVEALING_DISTANCE_METERS);
+  const isKnownToAudience = (spot: OwnSpot) =>
+    spot.onWall || (spot.sharedFriends && visibility === 'friends');
+  return spots.find(
+    (spot) =>
+      !isKnownToAudience(spot) && getDistanceMeters(spot, point) <= REVEALING_DISTANCE_METERS,
+  );
 }
 
 export function VisibilityField({ isDisabled }: { isDisabled: boolean }) {
@@ -31,11 +35,16 @@ export function VisibilityField({ isDisabled }: { isDisabled: boolean }) {
   const location = useWatch<FindFormValues, 'location'>({ name: 'location' });
   const spots = useSpots();
   const visibility = field.value;
-  const revealedSpot = useMemo(() => findRevealedSpot(spots, { location, visibility }), [spots, location, visibility]);
+  const revealedSpot = useMemo(
+    () => findRevealedSpot(spots, { location, visibility }),
+    [spots, location, visibility],
+  );
   return (
     <View style={styles.field}>
       <Text variant="label">{t('visibility.label')}</Text>
-      {revealedSpot && <Notice tone="warning" message={t('form.spotWarning', { name: revealedSpot.name })} />}
+      {revealedSpot && (
+        <Notice tone="warning" message={t('form.spotWarning', { name: revealedSpot.name })} />
+      )}
       {VISIBILITIES.map((option) => (
         <RadioRow
           key={option}

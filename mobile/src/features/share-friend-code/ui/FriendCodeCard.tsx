@@ -3,7 +3,15 @@ import { useAccount } from '@pinecap/mobile/entities/account';
 import { getErrorMessage, useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useServices } from '@pinecap/mobile/shared/platform';
 import { createUseStyles, radii, sizes, spacing, useColors } from '@pinecap/mobile/shared/theme';
-import { Button, Card, Icon, showToast, Text, TextButton, Touchable } from '@pinecap/mobile/shared/ui';
+import {
+  Button,
+  Card,
+  Icon,
+  showToast,
+  Text,
+  TextButton,
+  Touchable,
+} from '@pinecap/mobile/shared/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -30,13 +38,22 @@ export function FriendCodeCard() {
   return (
     <Card tone="accent" style={styles.card}>
       <View accessible role="img" aria-label={t('code.qrLabel')} style={styles.qrFrame}>
-        <QRCode value={link} size={QR_CODE_SIZE} color={colors.onMarker} backgroundColor={colors.onMedia} />
+        <QRCode
+          value={link}
+          size={QR_CODE_SIZE}
+          color={colors.onMarker}
+          backgroundColor={colors.onMedia}
+        />
       </View>
       <View>
         <Text variant="caption" color="textSecondary" align="center">
           {t('code.title')}
         </Text>
-        <Touchable aria-label={t('code.copy', { code })} onPress={copyCode} style={styles.codeButton}>
+        <Touchable
+          aria-label={t('code.copy', { code })}
+          onPress={copyCode}
+          style={styles.codeButton}
+        >
           <Text variant="code" maxFontSizeMultiplier={1.25}>
             {code}
           </Text>
@@ -47,7 +64,12 @@ export function FriendCodeCard() {
         </Text>
       </View>
       <View>
-        <Button variant="secondary" icon="share-variant-outline" label={t('code.share')} onPress={shareCode} />
+        <Button
+          variant="secondary"
+          icon="share-variant-outline"
+          label={t('code.share')}
+          onPress={shareCode}
+        />
         <TextButton label={t('code.replace')} onPress={() => setIsReplacing(true)} />
       </View>
       {isReplacing && <ReplaceCodeSheet onClose={() => setIsReplacing(false)} />}
@@ -57,7 +79,12 @@ export function FriendCodeCard() {
 
 const useStyles = createUseStyles((colors) => ({
   card: { gap: spacing.md, paddingBottom: spacing.xs },
-  qrFrame: { alignSelf: 'center', padding: spacing.lg, borderRadius: radii.row, backgroundColor: colors.onMedia },
+  qrFrame: {
+    alignSelf: 'center',
+    padding: spacing.lg,
+    borderRadius: radii.row,
+    backgroundColor: colors.onMedia,
+  },
   codeButton: {
     minHeight: sizes.touchTarget,
     alignSelf: 'center',

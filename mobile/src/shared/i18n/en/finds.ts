@@ -4,9 +4,15 @@ export const finds = {
   post: 'Post',
   feeds: { label: 'Which finds', nearby: 'Nearby', latest: 'Latest', mine: 'My finds' },
   empty: {
-    nearby: { title: 'No finds within {{distance}} yet', message: 'Post the first one, or see what others are finding.' },
+    nearby: {
+      title: 'No finds within {{distance}} yet',
+      message: 'Post the first one, or see what others are finding.',
+    },
     latest: { title: 'No finds yet', message: 'Post the first one. You choose who sees it.' },
-    mine: { title: 'You haven’t posted a find yet', message: 'Keep a private record of what you find, or share it.' },
+    mine: {
+      title: 'You haven’t posted a find yet',
+      message: 'Keep a private record of what you find, or share it.',
+    },
     seeLatest: 'See the latest',
   },
   mapCenter: {
@@ -24,8 +30,14 @@ export const finds = {
   visibility: {
     label: 'Who sees it',
     private: { label: 'Only me', description: 'No one else sees the photo or the location.' },
-    friends: { label: 'Friends', description: 'Your friends see the photo and the exact location.' },
-    public: { label: 'Everyone', description: 'Anyone on Pinecap sees the photo and the exact location.' },
+    friends: {
+      label: 'Friends',
+      description: 'Your friends see the photo and the exact location.',
+    },
+    public: {
+      label: 'Everyone',
+      description: 'Anyone on Pinecap sees the photo and the exact location.',
+    },
   },
   location: {
     showOnMap: 'Show on the map',
@@ -36,7 +48,8 @@ export const finds = {
   page: {
     title: 'Find',
     photo: 'Photo of this find',
-    nameNotice: '{{name}} chose this name, and no one has checked it. Never eat a mushroom because it looks like this one.',
+    nameNotice:
+      '{{name}} chose this name, and no one has checked it. Never eat a mushroom because it looks like this one.',
     unavailableTitle: 'This find is no longer available',
     unavailableMessage: 'It was deleted, or it isn’t shared with you any more.',
   },

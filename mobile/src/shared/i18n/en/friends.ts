@@ -30,7 +30,8 @@ export const friends = {
     alreadyFriend: '{{name}} is already your friend',
     malformedCode: 'A code has 8 letters and digits. You can also paste a whole invitation.',
     ownCode: 'That’s your own code. Share it, or enter a friend’s.',
-    unknownCode: 'No one was found with that code. Check it, or ask your friend for their current one.',
+    unknownCode:
+      'No one was found with that code. Check it, or ask your friend for their current one.',
     blockedAccount: 'You’ve blocked this person. Unblock them in Settings first.',
     tooManyFriends: 'One of you has reached the limit of 1,000 friends.',
     tooManyAttempts: 'Too many wrong codes. Try again in an hour.',
