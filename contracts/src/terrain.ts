@@ -6,8 +6,8 @@ export const TILE_LAYERS = [
   'conifers',
   'hillshade',
   'contours',
-  'water',
   'trails',
+  'water',
   'roads',
 ] as const;
 export type TileLayer = (typeof TILE_LAYERS)[number];
@@ -21,7 +21,7 @@ export type Dataset = z.infer<typeof datasetSchema>;
 export const TILE_LAYER_SPECS: Record<TileLayer, { dataset: Dataset; minZoom: number }> = {
   conifers: { dataset: 'conifers', minZoom: 4 },
   hillshade: { dataset: 'elevation', minZoom: 4 },
-  contours: { dataset: 'elevation', minZoom: 9 },
+  contours: { dataset: 'elevation', minZoom: 10 },
   water: { dataset: 'osm', minZoom: 8 },
   trails: { dataset: 'osm', minZoom: 11 },
   roads: { dataset: 'osm', minZoom: 6 },
@@ -29,12 +29,12 @@ export const TILE_LAYER_SPECS: Record<TileLayer, { dataset: Dataset; minZoom: nu
 
 /** The colours of the tiles and of their legend. */
 export const LAYER_COLORS = {
-  conifer: '#2E8B50',
+  conifer: '#0F7F43',
   contour: '#F6EBC8',
   water: '#6FC3F2',
   lake: '#4AA3DC',
   trail: '#F9A94A',
-  track: '#F3DDB0',
+  track: '#FFB9A0',
   mainRoad: '#FFE08A',
   road: '#FFFFFF',
   label: '#FFFFFF',
@@ -82,7 +82,11 @@ export const terrainSchema = z.object({
   aspectDegrees: z
     .number()
     .nullable()
-    .describe('The direction that the slope faces, clockwise from north. Null on level ground.'),
+    .describe('Clockwise from north on the elevation grid, as in `gdaldem aspect`. Null if level.'),
+  trueAspectDegrees: z
+    .number()
+    .nullable()
+    .describe('The compass direction that the slope faces, corrected for non-square grid cells'),
   illumination: illuminationSchema,
   coniferCoverPercent: z.number().nullable().describe('Null where there is no conifer data'),
 });
@@ -118,5 +122,5 @@ export const tileParamsSchema = z
 
 export const tileQuerySchema = z.object({
   version: z.string().max(64).optional(),
-  units: z.enum(['metric', 'imperial']).default('metric').describe('The unit of contour lines'),
+  units: z.enum(['metric', 'imperial']).default('metric').describe('The unit of drawn elevations'),
 });

@@ -7,8 +7,8 @@ const MIN_SLOPE_DEGREES = 2;
 /** Returns the compass point that a slope faces, or null on level ground. */
 export function getSlopeDirection({
   slopeDegrees,
-  aspectDegrees,
-}: Pick<Terrain, 'slopeDegrees' | 'aspectDegrees'>) {
-  if (aspectDegrees === null || slopeDegrees < MIN_SLOPE_DEGREES) return null;
-  return DIRECTIONS[Math.round(aspectDegrees / 45) % DIRECTIONS.length] ?? null;
+  trueAspectDegrees,
+}: Pick<Terrain, 'slopeDegrees' | 'trueAspectDegrees'>) {
+  if (trueAspectDegrees === null || slopeDegrees < MIN_SLOPE_DEGREES) return null;
+  return DIRECTIONS[Math.round(trueAspectDegrees / 45) % DIRECTIONS.length] ?? null;
 }
