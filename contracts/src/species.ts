@@ -29,6 +29,7 @@ const drawingSchema = z.strictObject({
     'parasol',
     'inkcap',
     'cluster',
+    'ringedCluster',
     'bolete',
     'toothed',
     'trumpet',

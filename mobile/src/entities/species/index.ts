@@ -1,4 +1,11 @@
+export { useCatalog } from './api/species.queries';
+export type { Catalog, CatalogSpecies } from './model/catalog';
+export { SPECIES_FEATURES } from './model/features';
+export { searchSpecies, type SpeciesMatch } from './model/search-species';
 export { useSpeciesSuggestions } from './model/use-species-suggestions';
+export { DangerFlag } from './ui/DangerFlag';
 export { EdibilityNotice } from './ui/EdibilityNotice';
-export { LookalikeRow } from './ui/LookalikeRow';
+export { MissingSpeciesState } from './ui/MissingSpeciesState';
+export { SpeciesFigure } from './ui/SpeciesFigure';
 export { SpeciesImage } from './ui/SpeciesImage';
+export { SpeciesRow, SpeciesRow as LookalikeRow } from './ui/SpeciesRow';

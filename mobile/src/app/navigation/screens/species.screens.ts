@@ -1,5 +1,9 @@
+import { SpeciesScreen } from '@pinecap/mobile/screens/species';
+import { SpeciesComparisonScreen } from '@pinecap/mobile/screens/species-comparison';
+import { SpeciesGuideScreen } from '@pinecap/mobile/screens/species-guide';
+
 export const speciesScreens = {
-  SpeciesGuide: () => null,
-  Species: () => null,
-  SpeciesComparison: () => null,
+  SpeciesGuide: SpeciesGuideScreen,
+  Species: SpeciesScreen,
+  SpeciesComparison: SpeciesComparisonScreen,
 };

@@ -2,6 +2,8 @@
 export const CENTER_X = 50;
 export const GROUND_Y = 87;
 
+const GOLDEN_RATIO = 1.618034;
+
 export type Point = [x: number, y: number];
 
 /** Maps `across` (-1 to 1) and `outward` (0 at the centre, 1 at the rim) onto a visible surface. */
@@ -38,14 +40,11 @@ export function traceRays(surface: Surface, count: number, start: number, end: n
     .join(' ');
 }
 
-/** Returns staggered rows of points on `surface`, with more points toward the rim. */
-export function scatterPoints(surface: Surface, rowCount: number): Point[] {
-  return createRange(0.3, 0.84, rowCount).flatMap((outward, rowIndex) => {
-    const pointCount = 2 + Math.round(rowIndex * 1.5);
-    const limit = 1 - 1 / pointCount;
-    return createRange(-limit, limit, pointCount).map((across, index) =>
-      surface(across, outward + (index % 2 === 0 ? -0.03 : 0.03)),
-    );
+/** Spreads points evenly over `surface`, in the way that a sunflower spreads its seeds. */
+export function scatterPoints(surface: Surface, count: number): Point[] {
+  return createRange(0.08, 0.76, count).map((areaShare, index) => {
+    const turnShare = ((index + 1) * GOLDEN_RATIO) % 1;
+    return surface((turnShare * 2 - 1) * 0.92, Math.sqrt(areaShare));
   });
 }
 

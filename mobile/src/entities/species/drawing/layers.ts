@@ -3,6 +3,8 @@ import { illustrationColors } from '@pinecap/mobile/shared/theme';
 import { CENTER_X, GROUND_Y } from './geometry';
 
 const WHITE = '#FFFFFF';
+const CHANNEL_OFFSETS = [1, 3, 5];
+const MIN_PALE_CHANNEL = 120;
 const OUTLINE_WIDTH = 0.7;
 
 /** The props of one SVG path. */
@@ -17,11 +19,14 @@ export interface Layer {
 
 export type FormRenderer = (drawing: Drawing) => Layer[];
 
+function readChannel(color: string, offset: number): number {
+  return parseInt(color.slice(offset, offset + 2), 16);
+}
+
 /** Mixes two `#RRGGBB` colours. `ratio` is the share of `second`. */
 export function mixColors(first: string, second: string, ratio: number): string {
-  const channels = [1, 3, 5].map((offset) => {
-    const readChannel = (color: string) => parseInt(color.slice(offset, offset + 2), 16);
-    const channel = Math.round(readChannel(first) * (1 - ratio) + readChannel(second) * ratio);
+  const channels = CHANNEL_OFFSETS.map((offset) => {
+    const channel = Math.round(readChannel(first, offset) * (1 - ratio) + readChannel(second, offset) * ratio);
     return channel.toString(16).padStart(2, '0');
   });
   return `#${channels.join('')}`;
@@ -33,6 +38,12 @@ export function darkenColor(color: string, ratio: number): string {
 
 export function lightenColor(color: string, ratio: number): string {
   return mixColors(color, WHITE, ratio);
+}
+
+/** Returns a darker tone of a pale colour, and a lighter tone of any other. */
+export function getContrastingColor(color: string): string {
+  const isPale = CHANNEL_OFFSETS.every((offset) => readChannel(color, offset) >= MIN_PALE_CHANNEL);
+  return isPale ? darkenColor(color, 0.2) : lightenColor(color, 0.35);
 }
 
 export function drawPatch(path: string, color: string): Layer {

@@ -1,20 +1,20 @@
 import type { Drawing } from '@pinecap/contracts/species';
 import { createRange, scatterPoints, type Surface, traceDots, traceLine, traceRays } from './geometry';
-import { darkenColor, drawBody, drawLines, drawPatch, type Layer, lightenColor } from './layers';
+import { darkenColor, drawBody, drawLines, drawPatch, getContrastingColor, type Layer, lightenColor } from './layers';
 
 export function drawPattern({ pattern, capColor }: Drawing, surface: Surface): Layer {
   switch (pattern) {
     case 'warts': {
-      const warts = traceDots(scatterPoints(surface, 3), 2.3, 1.7);
+      const warts = traceDots(scatterPoints(surface, 13), 2.3, 1.7);
       return { ...drawBody(warts, lightenColor(capColor, 0.85)), strokeWidth: 0.4 };
     }
     case 'scales': {
-      const scales = scatterPoints(surface, 4).map(([x, y]) => `M${x - 2.4} ${y - 1} q2.4 -1.2 4.8 0 q-2.4 4.4 -4.8 0 Z`);
+      const scales = scatterPoints(surface, 20).map(([x, y]) => `M${x - 2.4} ${y - 1} q2.4 -1.2 4.8 0 q-2.4 4.4 -4.8 0 Z`);
       return drawPatch(scales.join(' '), darkenColor(capColor, 0.45));
     }
     case 'zones': {
-      const rings = [0.48, 0.78].map((outward) => traceArc(surface, -1, 1, outward));
-      return drawLines(rings.join(' '), darkenColor(capColor, 0.2), 1.9);
+      const rings = [0.48, 0.78].map((outward) => traceRing(surface, outward));
+      return drawLines(rings.join(' '), getContrastingColor(capColor), 1.9);
     }
     case 'streaks':
       return drawLines(traceRays(surface, 9, 0.3, 0.93), darkenColor(capColor, 0.28));
@@ -25,6 +25,6 @@ export function drawPattern({ pattern, capColor }: Drawing, surface: Surface): L
   }
 }
 
-function traceArc(surface: Surface, start: number, end: number, outward: number): string {
-  return traceLine(createRange(start, end, 41).map((across) => surface(across, outward)));
+function traceRing(surface: Surface, outward: number): string {
+  return traceLine(createRange(-1, 1, 41).map((across) => surface(across, outward)));
 }

@@ -21,7 +21,7 @@ function drawPestle(drawing: Drawing): Layer[] {
 }
 
 function drawTruffle({ capColor, undersideColor, pattern }: Drawing): Layer[] {
-  const warts = scatterPoints(createBallSurface([42, 58], 27, 26), pattern === 'warts' ? 6 : 2);
+  const warts = scatterPoints(createBallSurface([42, 58], 27, 26), pattern === 'warts' ? 40 : 6);
   return [
     drawBody('M16 66 C8 48 22 32 36 32 C48 24 68 34 69 48 C78 66 62 87 44 86 C30 88 18 80 16 66 Z', capColor),
     drawPatch(traceDots(warts, 1.8, 1.4), lightenColor(capColor, 0.2)),

@@ -78,7 +78,7 @@ function drawCrust({ capColor, undersideColor }: Drawing): Layer[] {
     ...LOG,
     drawLines(patch, undersideColor, 3),
     drawPatch(patch, capColor),
-    drawPatch(traceDots(scatterPoints(createDiscSurface([56, 75], 25, 8), 5), 1.2, 0.8), darkenColor(capColor, 0.25)),
+    drawPatch(traceDots(scatterPoints(createDiscSurface([56, 75], 27, 9), 30), 1.2, 0.8), darkenColor(capColor, 0.25)),
   ];
   return placeCopies(crust, [{ offsetX: 5, offsetY: -19, angle: -28, scale: 1.06 }]);
 }

@@ -2,6 +2,7 @@ import type { SpeciesEntry } from '@pinecap/contracts/species';
 import { normalizeSearchText } from '@pinecap/mobile/shared/lib';
 
 const MIN_TYPO_WORD_LENGTH = 5;
+const GENERIC_SUFFIX_PATTERN = /\s(mushrooms?|fungus|fungi)\s*$/i;
 
 interface SearchTerms {
   words: string[];
@@ -48,8 +49,12 @@ export function createSearchIndex(speciesList: SpeciesEntry[]): SearchIndex {
 export function searchSpecies(index: SearchIndex, text: string): SpeciesMatch[] {
   const query = createSearchTerms(text);
   if (query.joinedWords === '') return index.map(({ species }) => ({ species }));
-  const matches = findMatches(index, query, EXACT_MATCHERS);
-  return matches.length > 0 ? matches : findMatches(index, query, TYPO_MATCHERS);
+  for (const matchers of [EXACT_MATCHERS, TYPO_MATCHERS]) {
+    const matches = findMatches(index, query, matchers);
+    if (matches.length > 0) return matches;
+  }
+  const specificText = text.replace(GENERIC_SUFFIX_PATTERN, '');
+  return specificText === text ? [] : searchSpecies(index, specificText);
 }
 
 function findMatches(index: SearchIndex, query: SearchTerms, matchers: Matcher[]): SpeciesMatch[] {

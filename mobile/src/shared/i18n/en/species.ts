@@ -13,10 +13,9 @@ export const species = {
   warning: 'Never eat a mushroom on the app’s word alone.',
   warningAdvice: 'AI can be wrong. Ask an expert.',
   photo: {
-    label: 'Photo of {{name}}',
-    drawingLabel: 'Drawing of {{name}}',
+    source: 'Photo source',
     credit: 'Photo: {{license}}, {{author}}',
-    drawingCaption: 'Drawing of the general shape and colour only',
+    drawingCaption: 'Simplified drawing',
   },
   guide: {
     title: 'Species guide',
@@ -31,6 +30,7 @@ export const species = {
       unknown: 'Unknown',
     },
     count: '{{count}} species',
+    learnFirst: 'Learn these first',
     matchedName: 'Also called {{name}}',
     unlabelledHint: 'A species without a red label can still harm you.',
     emptyTitle: 'Nothing found',
@@ -40,12 +40,16 @@ export const species = {
     filteredOutAction: 'Remove the filter',
   },
   page: {
+    title: 'Species',
+    lookalikes: 'Lookalikes',
+    showAll: 'Show all {{count}}',
     features: 'How to recognise it',
     otherNames: 'Other names',
     dangerousLookalikes: 'Dangerous lookalikes',
     otherLookalikes: 'Other lookalikes',
     lookalikesHint: 'Tap a lookalike to compare. Species not listed here can look similar too.',
     poisoningHelp: 'Think someone ate it?',
+    provenance: 'This page was written by AI and has not been reviewed by a mycologist.',
     missingTitle: 'Not in the guide',
     missingMessage: 'The guide has no page for this species.',
     missingAction: 'Browse the guide',
@@ -60,7 +64,7 @@ export const species = {
   comparison: {
     title: 'Compare',
     difference: 'How to tell them apart',
-    edibility: 'Edibility',
-    doubt: 'If a single feature doesn’t fit, or you are unsure, leave it.',
+    unlistedPair: 'Check every feature below on your mushroom, including the base of its stem.',
+    doubt: 'No single feature is proof. If you are unsure, leave it.',
   },
 } as const;

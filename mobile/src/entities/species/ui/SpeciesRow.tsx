@@ -7,7 +7,7 @@ import { DangerFlag } from './DangerFlag';
 import { PhotoCredit } from './PhotoCredit';
 import { SpeciesImage } from './SpeciesImage';
 
-interface LookalikeRowProps {
+interface SpeciesRowProps {
   species: { scientific: string; common: string; edibility: Edibility };
   /** Shown in red above `description`. */
   warning?: string;
@@ -19,14 +19,14 @@ interface LookalikeRowProps {
 }
 
 /** A species' picture, names and danger flag. It has no background, so that it fits any card. */
-export function LookalikeRow({
+export function SpeciesRow({
   species,
   warning,
   description,
   trailing,
   onPress,
   style,
-}: LookalikeRowProps) {
+}: SpeciesRowProps) {
   const isLargeText = useIsLargeText();
   return (
     <Touchable onPress={() => onPress()} style={[isLargeText ? styles.column : styles.row, style]}>

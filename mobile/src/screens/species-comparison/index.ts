@@ -1,0 +1,1 @@
+export { SpeciesComparisonScreen } from './SpeciesComparisonScreen';

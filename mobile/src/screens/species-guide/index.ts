@@ -1,0 +1,1 @@
+export { SpeciesGuideScreen } from './SpeciesGuideScreen';

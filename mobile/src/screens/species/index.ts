@@ -1,0 +1,1 @@
+export { SpeciesScreen } from './SpeciesScreen';
