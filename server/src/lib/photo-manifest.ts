@@ -33,11 +33,10 @@ export async function readPhotoManifest(photoDirectory: string): Promise<Manifes
   }
 }
 
-/** Spreadsheets export UTF-8, UTF-16 with a byte order mark, or Windows-1252. */
 function decodeText(bytes: Buffer): string {
-  if (bytes[0] === 0xff && bytes[1] === 0xfe) return new TextDecoder('utf-16le').decode(bytes);
-  if (bytes[0] === 0xfe && bytes[1] === 0xff) return new TextDecoder('utf-16be').decode(bytes);
-  return new TextDecoder(isUtf8(bytes) ? 'utf-8' : 'windows-1252').decode(bytes);
+  // Guessing another encoding could silently corrupt an author's name.
+  if (!isUtf8(bytes)) throw new Error('the encoding must be UTF-8; save it as "CSV UTF-8"');
+  return new TextDecoder().decode(bytes);
 }
 
 function parseRecords(text: string): ManifestRecord[] {
@@ -53,7 +52,9 @@ function parseRecords(text: string): ManifestRecord[] {
 }
 
 function normalizeHeader(header: string[]): string[] {
-  const columns = header.map((column) => column.toLowerCase().replace('licence', 'license'));
+  const columns = header.map((column) =>
+    column.toLowerCase().replaceAll(' ', '_').replace('licence', 'license'),
+  );
   const missingColumn = REQUIRED_COLUMNS.find((column) => !columns.includes(column));
   if (missingColumn) throw new Error(`the header has no "${missingColumn}" column`);
   return columns;
