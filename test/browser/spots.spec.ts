@@ -34,6 +34,11 @@ async function openAppWithSpots(page: Page, tab: string) {
   await openApp(page, credentials, tab);
 }
 
+async function checkMapScreen(page: Page, screenName: string) {
+  await expect(page.locator('canvas').last()).toHaveAttribute('aria-busy', 'false');
+  await checkScreen(page, screenName);
+}
+
 async function chooseFile(page: Page, path: string) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, /^Choose a(nother)? file$/);
@@ -43,15 +48,15 @@ async function chooseFile(page: Page, path: string) {
 test('a long press on the map saves a spot without a connection', async ({ page, context }) => {
   await openAppWithSpots(page, 'Map');
   await expect(page.getByRole('button', { name: 'Group of 2 spots' })).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  await checkScreen(page, 'map');
+
+  await checkMapScreen(page, 'map');
 
   await page.mouse.click(120, 230, { delay: 1200 });
   await expect(page.getByRole('button', { name: 'Save spot' })).toBeVisible();
-  await checkScreen(page, 'map-point-card');
+  await checkMapScreen(page, 'map-point-card');
   await pressButton(page, 'Save spot');
   await page.getByLabel('Name').fill('Mossy hollow');
-  await checkScreen(page, 'spot-edit');
+  await checkMapScreen(page, 'spot-edit');
   await context.setOffline(true);
   await pressButton(page, /^Save$/);
   await pressButton(page, 'Pin: Mossy hollow');
@@ -60,6 +65,9 @@ test('a long press on the map saves a spot without a connection', async ({ page,
   await checkScreen(page, 'map-pin-card');
   await context.setOffline(false);
   await expect(page.getByText('Waiting to sync')).toBeHidden();
+  await pressButton(page, '3D view');
+  await pressButton(page, 'Close');
+  await checkMapScreen(page, 'map-tilted');
 });
 
 test('Spots leads to Spot detail and to Go, which reports the arrival', async ({
@@ -73,7 +81,7 @@ test('Spots leads to Spot detail and to Go, which reports the arrival', async ({
 
   await pressButton(page, PINE_RIDGE.name);
   await expect(page.getByRole('heading', { name: PINE_RIDGE.name })).toBeVisible();
-  await checkScreen(page, 'spot-detail');
+  await checkMapScreen(page, 'spot-detail');
   await page.getByRole('button', { name: 'Delete' }).scrollIntoViewIfNeeded();
   await checkScreen(page, 'spot-detail-sharing');
   await page.getByRole('switch', { name: 'On the wall' }).click();
@@ -82,10 +90,10 @@ test('Spots leads to Spot detail and to Go, which reports the arrival', async ({
 
   await pressButton(page, /^Go$/);
   await expect(page.getByText('40° NE')).toBeVisible();
-  await checkScreen(page, 'go');
+  await checkMapScreen(page, 'go');
   await context.setGeolocation({ latitude: 42.56425, longitude: PINE_RIDGE.lon, accuracy: 5 });
   await expect(page.getByText('You’re here')).toBeVisible();
-  await checkScreen(page, 'go-arrived');
+  await checkMapScreen(page, 'go-arrived');
 });
 
 test('a new account imports a GPX file and gets a warning for a weak fix', async ({
@@ -110,7 +118,7 @@ test('a new account imports a GPX file and gets a warning for a weak fix', async
 
   await pressButton(page, 'Add here');
   await expect(page.getByText('Weak GPS signal: ±900 m')).toBeVisible();
-  await checkScreen(page, 'spot-edit-weak-fix');
+  await checkMapScreen(page, 'spot-edit-weak-fix');
   await pressButton(page, 'Adjust on the map');
-  await checkScreen(page, 'point-picker');
+  await checkMapScreen(page, 'point-picker');
 });

@@ -113,13 +113,15 @@ export function GoogleMapView({
 }
 
 function TileLayer({ layer, zIndex }: { layer: MapTileLayer; zIndex: number }) {
+  // The native cache ignores the URL, so each variant of a layer needs its own directory.
+  const variant = layer.urlTemplate.split('?')[1]?.replace(/\W/g, '-') ?? 'default';
   return (
     <UrlTile
       urlTemplate={layer.urlTemplate}
       minimumZ={layer.minZoom}
       maximumZ={layer.maxZoom}
       tileSize={TILE_SIZE_PIXELS}
-      tileCachePath={Paths.join(Paths.cache, 'tiles', layer.id)}
+      tileCachePath={Paths.join(Paths.cache, 'tiles', layer.id, variant)}
       tileCacheMaxAge={TILE_CACHE_MAX_AGE_SECONDS}
       zIndex={zIndex}
     />

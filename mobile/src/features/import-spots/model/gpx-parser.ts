@@ -4,6 +4,7 @@ import { ImportError } from './import-error';
 
 const MAX_WAYPOINT_COUNT = 10_000;
 const GPX_START_TAG = /<(\w+:)?gpx[\s/>]/;
+const WAYPOINT_PATH = /^(\w+:)?gpx\.(\w+:)?wpt$/;
 const GPX_END_TAG = /<\/(\w+:)?gpx\s*>/;
 
 /** The unvalidated text of a `wpt` element. A missing value is an empty string. */
@@ -50,7 +51,8 @@ function parseXml(xml: string): XmlElement {
     stopNodes: ['gpx.trk', 'gpx.rte'],
     updateTag(tagName, path) {
       if (tagName !== 'wpt') return true;
-      if (path !== 'gpx.wpt') throw new ImportError('malformed', 'wpt must be a child of gpx');
+      if (!WAYPOINT_PATH.test(String(path)))
+        throw new ImportError('malformed', 'wpt must be a child of gpx');
       if (++waypointCount <= MAX_WAYPOINT_COUNT) return true;
       throw new ImportError('tooManyWaypoints', `wpt count must be at most ${MAX_WAYPOINT_COUNT}`);
     },
@@ -67,7 +69,7 @@ function getChildren(element: XmlElement, name: string): XmlElement[] {
 }
 
 function getText(value: unknown): string {
-  return typeof value === 'string' ? value.trim() : '';
+  return typeof value === 'string' ? value.replaceAll('\0', '').trim() : '';
 }
 
 function mapWaypoint(element: XmlElement): Waypoint {

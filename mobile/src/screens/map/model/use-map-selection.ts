@@ -7,12 +7,14 @@ import type { MapSpot } from './use-map-spots';
 
 /** The area that a pressed cluster is zoomed to fill, in screen points. */
 const CLUSTER_FIT_SIZE = { width: 220, height: 280 };
-const MAX_FIT_ZOOM = 19;
+const MAX_FIT_ZOOM = 18;
+/** From this zoom a pressed cluster lists its spots. Imagery of remote areas ends near it. */
+const MIN_LIST_ZOOM = 17;
 
 interface Selection {
   spotId?: string;
   mapPoint?: { point: Point; name?: string };
-  /** Spots that no zoom level separates. */
+
   overlappingSpots?: MapSpot[];
 }
 
@@ -49,7 +51,7 @@ export function useMapSelection(spots: MapSpot[], moveCamera: MapHandle['moveCam
       moveCamera({ center: { lat, lon } });
     },
     expandCluster(clusterSpots: MapSpot[], zoomLevel: number) {
-      if (zoomLevel >= MAX_FIT_ZOOM) return setSelection({ overlappingSpots: clusterSpots });
+      if (zoomLevel >= MIN_LIST_ZOOM) return setSelection({ overlappingSpots: clusterSpots });
       const { center, zoom } = fitCamera(clusterSpots, CLUSTER_FIT_SIZE, MAX_FIT_ZOOM);
       moveCamera({ center, zoom: Math.max(zoom, zoomLevel + 1) });
     },
