@@ -30,6 +30,7 @@ export interface FlowState {
 
 export type FlowEvent =
   | { type: 'attemptChanged'; attempt: Attempt }
+  | { type: 'uploadProgressed'; progress: number }
   | { type: 'adEnded'; outcome: AdOutcome }
   | { type: 'tryAgainPressed' }
   | { type: 'visibilityChanged'; isVisible: boolean }
@@ -51,6 +52,10 @@ export function reduceFlow(state: FlowState, event: FlowEvent): FlowState {
       const startsAd = state.ad === 'due' && event.attempt.status === 'uploading';
       return { ...state, attempt: event.attempt, ad: startsAd ? 'playing' : state.ad };
     }
+    case 'uploadProgressed':
+      // axios throttles progress events, so the last one can arrive after the response.
+      if (state.attempt.status !== 'uploading') return state;
+      return { ...state, attempt: { status: 'uploading', progress: event.progress } };
     case 'adEnded':
       return { ...state, ad: event.outcome === 'closed_early' ? 'closed_early' : 'ended' };
     case 'tryAgainPressed': {

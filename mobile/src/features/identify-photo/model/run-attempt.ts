@@ -16,7 +16,8 @@ interface AttemptContext {
   signal: AbortSignal;
   fetchQuota: () => Promise<Quota>;
   saveSubmission: (submission: Submission) => Promise<void>;
-  onProgress: (attempt: Attempt) => void;
+  onAttemptChange: (attempt: Attempt) => void;
+  onUploadProgress: (progress: number) => void;
   onAnalysisFinished: (analysis: Analysis) => void;
 }
 
@@ -50,18 +51,18 @@ async function checkQuotaAndUpload(
 }
 
 async function uploadPhoto(submission: Submission, context: AttemptContext): Promise<Attempt> {
-  const { api, photos, signal, saveSubmission, onProgress } = context;
+  const { api, photos, signal, saveSubmission, onAttemptChange } = context;
   const jpeg = await photos.readPhoto(submission.photo).catch(() => null);
   if (!jpeg) return { status: 'failed', failure: 'invalid_photo' };
 
   await saveSubmission({ ...submission, stage: 'uploading', analysisId: null });
-  onProgress({ status: 'uploading', progress: 0 });
+  onAttemptChange({ status: 'uploading', progress: 0 });
   const { data } = await api.post<{ id: string }>('/analyses', jpeg, {
     headers: { 'Content-Type': 'image/jpeg', 'Idempotency-Key': submission.idempotencyKey },
     params: { previousAnalysisId: submission.previousAnalysisId },
     timeout: UPLOAD_TIMEOUT_MS,
     signal,
-    onUploadProgress: ({ progress = 0 }) => onProgress({ status: 'uploading', progress }),
+    onUploadProgress: ({ progress = 0 }) => context.onUploadProgress(progress),
   });
 
   const uploadedSubmission: Submission = { ...submission, stage: 'uploaded', analysisId: data.id };
@@ -70,7 +71,7 @@ async function uploadPhoto(submission: Submission, context: AttemptContext): Pro
 }
 
 async function waitForResult(submission: Submission, context: AttemptContext): Promise<Attempt> {
-  context.onProgress({ status: 'analysing' });
+  context.onAttemptChange({ status: 'analysing' });
   const analysis = await pollAnalysis(submission, context);
   context.onAnalysisFinished(analysis);
   const { id, failureReason } = analysis;

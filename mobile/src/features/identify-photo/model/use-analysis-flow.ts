@@ -35,7 +35,8 @@ export function useAnalysisFlow(submission: Submission, playAd: PlayAd) {
       signal,
       saveSubmission,
       fetchQuota: () => refreshQuota(api, queryClient, signal),
-      onProgress: reportAttempt,
+      onAttemptChange: reportAttempt,
+      onUploadProgress: (progress) => dispatch({ type: 'uploadProgressed', progress }),
       onAnalysisFinished: (analysis) => cacheAnalysis(queryClient, analysis),
     });
     reportAttempt(finalAttempt);
