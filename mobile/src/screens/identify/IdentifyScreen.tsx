@@ -10,15 +10,20 @@ import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useAppNavigation } from '@pinecap/mobile/shared/navigation';
 import type { PhotoSource, StoredPhoto } from '@pinecap/mobile/shared/platform';
 import { spacing } from '@pinecap/mobile/shared/theme';
-import { Card, Notice, Row, Screen, showToast, Tag, Text } from '@pinecap/mobile/shared/ui';
+import { Card, Notice, Screen, showToast, Tag, Text } from '@pinecap/mobile/shared/ui';
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AnatomyDrawing } from './AnatomyDrawing';
 import { RecentAnalyses } from './RecentAnalyses';
+import { Shortcuts } from './Shortcuts';
+
+/** Below this window width, the tip needs a smaller font to fit on one line. */
+const NARROW_WINDOW_WIDTH = 350;
 
 export function IdentifyScreen() {
   const { t } = useTranslation(['identify', 'common']);
   const navigation = useAppNavigation();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const isOnline = useIsOnline();
   const quota = useQuota({ isEnabled: useIsFocused() });
   const savePhoto = useSavePhoto();
@@ -72,7 +77,7 @@ export function IdentifyScreen() {
     >
       <Card tone="accent" style={styles.card}>
         <AnatomyDrawing />
-        <Text role="heading" variant="heading" align="center">
+        <Text role="heading" variant={isNarrow ? 'subheading' : 'heading'} align="center">
           {t('tip.title')}
         </Text>
         <PhotoPicker onPhoto={submitPhoto} />
@@ -80,21 +85,8 @@ export function IdentifyScreen() {
       </Card>
       <Notice icon="shield-alert-outline" message={t('common:standingNotice')} />
       <WaitingPhotos />
+      <Shortcuts />
       <RecentAnalyses />
-      <Row
-        hasChevron
-        icon="book-open-page-variant-outline"
-        title={t('guide.title')}
-        subtitle={t('guide.subtitle')}
-        onPress={() => navigation.navigate('SpeciesGuide')}
-      />
-      <Row
-        hasChevron
-        icon="phone-alert-outline"
-        title={t('help.link')}
-        subtitle={t('help.linkSubtitle')}
-        onPress={() => navigation.navigate('PoisoningHelp')}
-      />
     </Screen>
   );
 }

@@ -1,3 +1,8 @@
+import {
+  formatCoordinates,
+  useFreshFix,
+  useLocationPermission,
+} from '@pinecap/mobile/entities/position';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useServices } from '@pinecap/mobile/shared/platform';
 import { radii, spacing } from '@pinecap/mobile/shared/theme';
@@ -18,6 +23,8 @@ export function PoisoningHelpScreen() {
   const { t } = useTranslation('identify');
   const { system } = useServices();
   const number = getEmergencyNumber(system.getLocale().regionCode);
+  // A permission prompt must not delay the call, and an old position must not be read out.
+  const { fix } = useFreshFix(useLocationPermission().status === 'granted');
   const call = useMutation({
     mutationFn: (phoneNumber: string) => system.openUrl(`tel:${phoneNumber}`),
   });
@@ -52,6 +59,11 @@ export function PoisoningHelpScreen() {
           />
         )}
       </Card>
+      {fix && (
+        <Row icon="crosshairs-gps" title={t('help.position')}>
+          <Text selectable>{formatCoordinates(fix.point)}</Text>
+        </Row>
+      )}
       {STEPS.map(({ name, icon }) => (
         <Row key={name} icon={icon} title={t(`help.steps.${name}.title`)}>
           <Text variant="bodySmall">{t(`help.steps.${name}.message`)}</Text>

@@ -1,3 +1,4 @@
+import { SavedPhotoChooser } from '@pinecap/mobile/features/identify-photo';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useRouteParams } from '@pinecap/mobile/shared/navigation';
 import { Notice, Screen } from '@pinecap/mobile/shared/ui';
@@ -19,6 +20,7 @@ export function AddPhotoScreen() {
         viewfinderTip={t('addPhoto.tip')}
         previousAnalysisId={previousAnalysisId}
       />
+      <SavedPhotoChooser previousAnalysisId={previousAnalysisId} />
       <Notice message={t('addPhoto.cost')} />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { AnalysisLookalike } from '@pinecap/contracts/analyses';
 import type { MatchedAnalysis } from '@pinecap/mobile/entities/analysis';
-import { LookalikeRow } from '@pinecap/mobile/entities/species';
+import { SpeciesRow } from '@pinecap/mobile/entities/species';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useAppNavigation } from '@pinecap/mobile/shared/navigation';
 import { spacing } from '@pinecap/mobile/shared/theme';
@@ -19,12 +19,12 @@ export function Lookalikes({ analysis }: { analysis: MatchedAnalysis }) {
   const otherLookalikes = analysis.lookalikes.filter(({ dangerous }) => !dangerous);
 
   function renderLookalike(lookalike: AnalysisLookalike) {
-    const lines = [lookalike.isRunnerUp && t('result.runnerUp'), lookalike.difference];
     return (
-      <LookalikeRow
+      <SpeciesRow
         key={lookalike.scientific}
         species={lookalike}
-        description={lines.filter(Boolean).join('\n')}
+        warning={lookalike.isRunnerUp ? t('result.runnerUp') : undefined}
+        description={lookalike.difference}
         onPress={() =>
           navigation.navigate('SpeciesComparison', {
             scientific: analysis.speciesScientific,
@@ -53,6 +53,11 @@ export function Lookalikes({ analysis }: { analysis: MatchedAnalysis }) {
           {dangerousLookalikes.map(renderLookalike)}
         </Card>
       )}
+      <TextButton
+        label={t('help.link')}
+        onPress={() => navigation.navigate('PoisoningHelp')}
+        style={styles.helpLink}
+      />
       {otherLookalikes.length > 0 && (
         <>
           <SectionHeader
@@ -83,4 +88,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: -spacing.xs },
   title: { flex: 1 },
+  helpLink: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
 });

@@ -1,3 +1,6 @@
+import type { Analysis } from '@pinecap/contracts/analyses';
+import { isDangerous } from '@pinecap/contracts/species';
+import { hasMatch, isLowConfidence } from '@pinecap/mobile/entities/analysis';
 import { StoredPhotoImage } from '@pinecap/mobile/entities/photo';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import type { StoredPhoto } from '@pinecap/mobile/shared/platform';
@@ -13,20 +16,19 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { ResultTopBar } from './ResultTopBar';
 
-/** Fractions of the window height. The collapsed photo leaves room for every warning. */
-const COLLAPSED_PHOTO_FRACTION = 0.24;
-const EXPANDED_PHOTO_FRACTION = 0.66;
+/** Fractions of the window height. `compact` leaves room for the low-confidence banner. */
+const PHOTO_FRACTIONS = { compact: 0.24, regular: 0.3, expanded: 0.66 };
 const OPAQUE_BAR_SCROLL_OFFSET = 60;
 
 interface ResultLayoutProps {
-  photoUrl: string;
-  /** Shown in place of `photoUrl` while the photo is still on this phone. */
+  analysis: Analysis;
+  /** Shown in place of the server's copy while the photo is still on this phone. */
   storedPhoto?: StoredPhoto;
   actions: ReactNode;
   children: ReactNode;
 }
 
-export function ResultLayout({ photoUrl, storedPhoto, actions, children }: ResultLayoutProps) {
+export function ResultLayout({ analysis, storedPhoto, actions, children }: ResultLayoutProps) {
   const styles = useStyles();
   const { t } = useTranslation('identify');
   const windowHeight = useWindowDimensions().height;
@@ -35,12 +37,14 @@ export function ResultLayout({ photoUrl, storedPhoto, actions, children }: Resul
   const hasFooter = !useIsLargeText() && Boolean(actions);
   const [isScrolled, setIsScrolled] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
-  const photoFraction = isExpanded ? EXPANDED_PHOTO_FRACTION : COLLAPSED_PHOTO_FRACTION;
+  const collapsedSize = hasMatch(analysis) && isLowConfidence(analysis) ? 'compact' : 'regular';
+  const photoFraction = PHOTO_FRACTIONS[isExpanded ? 'expanded' : collapsedSize];
+  const isMatchDangerous = hasMatch(analysis) && isDangerous(analysis.edibility);
   const imageProps = { contentFit: isExpanded ? 'contain' : 'cover', style: styles.photo } as const;
 
   return (
     <View style={styles.screen}>
-      <ResultTopBar isOpaque={isScrolled} />
+      <ResultTopBar isOpaque={isScrolled} hasHelpLabel={isScrolled || isMatchDangerous} />
       <ScrollView
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) =>
@@ -56,7 +60,7 @@ export function ResultLayout({ photoUrl, storedPhoto, actions, children }: Resul
             <StoredPhotoImage photo={storedPhoto} {...imageProps} />
           ) : (
             // Lists load the same thumbnail, so it is usually in the disk cache when offline.
-            <ServerImage path={`${photoUrl}?size=thumbnail`} {...imageProps} />
+            <ServerImage path={`${analysis.photoUrl}?size=thumbnail`} {...imageProps} />
           )}
           <View style={styles.resizeBadge}>
             <Icon name={isExpanded ? 'arrow-collapse' : 'arrow-expand'} size={16} color="onMedia" />

@@ -29,7 +29,7 @@ function LoadedResult({ analysis }: { analysis: Analysis }) {
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <ResultLayout
-      photoUrl={analysis.photoUrl}
+      analysis={analysis}
       storedPhoto={submission?.photo}
       actions={hasMatch(analysis) && <ResultActions analysis={analysis} submission={submission} />}
     >

@@ -1,15 +1,21 @@
 import { useIsOnline } from '@pinecap/mobile/shared/api';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useAppNavigation } from '@pinecap/mobile/shared/navigation';
-import { createUseStyles, radii, shadows, sizes, spacing } from '@pinecap/mobile/shared/theme';
+import { createUseStyles, radii, shadows, spacing } from '@pinecap/mobile/shared/theme';
 import { Icon, IconButton, Text, Touchable } from '@pinecap/mobile/shared/ui';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+interface ResultTopBarProps {
+  isOpaque: boolean;
+  /** Without its label, the help button covers less of the photo. */
+  hasHelpLabel: boolean;
+}
+
 /** Back and the poisoning help. They float over the photo and stay in reach at any scroll offset. */
-export function ResultTopBar({ isOpaque }: { isOpaque: boolean }) {
+export function ResultTopBar({ isOpaque, hasHelpLabel }: ResultTopBarProps) {
   const styles = useStyles();
   const { t } = useTranslation(['identify', 'common']);
   const navigation = useAppNavigation();
@@ -28,16 +34,22 @@ export function ResultTopBar({ isOpaque }: { isOpaque: boolean }) {
           label={t('common:actions.back')}
           onPress={() => navigation.goBack()}
         />
-        <Touchable onPress={() => navigation.navigate('PoisoningHelp')} style={styles.help}>
-          <Icon name="phone-alert-outline" size={18} color="danger" />
-          <Text
-            variant="captionStrong"
-            color="danger"
-            maxFontSizeMultiplier={1.4}
-            style={styles.helpLabel}
-          >
-            {t('help.link')}
-          </Text>
+        <Touchable
+          aria-label={t('help.link')}
+          onPress={() => navigation.navigate('PoisoningHelp')}
+          style={styles.help}
+        >
+          <Icon name="phone-alert-outline" size={22} color="danger" />
+          {hasHelpLabel && (
+            <Text
+              variant="captionStrong"
+              color="danger"
+              maxFontSizeMultiplier={1.4}
+              style={styles.helpLabel}
+            >
+              {t('help.link')}
+            </Text>
+          )}
         </Touchable>
       </View>
     </View>
@@ -59,7 +71,7 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.background,
     pointerEvents: 'auto',
   },
-  statusBarScrim: { backgroundColor: colors.scrim },
+  statusBarScrim: { opacity: 0.6, backgroundColor: colors.scrim },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -70,12 +82,12 @@ const useStyles = createUseStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   help: {
-    minHeight: sizes.touchTarget,
+    minHeight: 48,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: 13,
     borderRadius: radii.round,
     backgroundColor: colors.background,
     boxShadow: shadows.floating,

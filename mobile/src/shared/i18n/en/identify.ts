@@ -4,9 +4,9 @@ export const identify = {
   yourPhoto: 'Your photo',
   tryAgain: 'Try again',
   adHint: 'A short ad plays while we look at your photo.',
-  offlineHint: 'Take photos now and identify them later.',
+  offlineHint: 'Take photos now, identify later.',
   tip: { title: 'Show cap, gills and stem', cap: 'Cap', gills: 'Gills', stem: 'Stem' },
-  guide: { title: 'Species guide', subtitle: 'Look up a species and its lookalikes' },
+  speciesGuide: 'Species guide',
   quota: {
     remaining: '{{remaining}} of {{limit}} left today',
     limitHint: 'New photos are kept for tomorrow.',
@@ -138,6 +138,8 @@ export const identify = {
       turn: 'Turn the same mushroom over and get close.',
       base: 'Include the whole stem, with any ring or sac at its base.',
     },
+    savedPhotos: 'Or use a photo that is waiting',
+    useSavedPhoto: 'Use the photo saved {{time}}',
     cost: 'We look at your photos together. This counts as one more analysis, and a short ad plays.',
   },
   history: {
@@ -160,7 +162,6 @@ export const identify = {
   },
   help: {
     link: 'Think someone ate it?',
-    linkSubtitle: 'What to do now. Works offline',
     title: 'Poisoning help',
     callNow: 'Call for help now',
     call: 'Call {{number}}',
@@ -169,6 +170,7 @@ export const identify = {
     doNotWait: 'Do not wait for symptoms.',
     delayedSymptoms:
       'The deadliest mushrooms cause none for hours or even days, and feeling better does not mean it is over.',
+    position: 'Where you are',
     steps: {
       keep: {
         title: 'Keep the mushroom',
