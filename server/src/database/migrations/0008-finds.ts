@@ -28,9 +28,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       using gist (get_grid_index(lat), get_grid_index(lon), created_at);
 
     -- The distance between two unit vectors sorts in the order of the great-circle distance.
+    -- cosd(lon - 90) equals sind(lon), whose product raises an underflow error for a subnormal lon.
     create function get_unit_vector(lat double precision, lon double precision) returns cube
       immutable parallel safe
-      return cube(array[cosd(lat) * cosd(lon), cosd(lat) * sind(lon), sind(lat)]);
+      return cube(array[cosd(lat) * cosd(lon), cosd(lat) * cosd(lon - 90), sind(lat)]);
     create index spots_wall_nearest_index on spots using gist (get_unit_vector(lat, lon))
       where on_wall;
     create index spots_wall_latest_index on spots (created_at desc, id desc) where on_wall;

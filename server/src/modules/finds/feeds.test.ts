@@ -25,6 +25,7 @@ describe('GET /finds/nearby', () => {
     ['24.9 km east at 70° north', { lat: 70, lon: 20 }, { lat: 70, lon: 20.655 }],
     ['east of the antimeridian', { lat: -16.8, lon: 179.95 }, { lat: -16.8, lon: -179.9 }],
     ['west of the antimeridian', { lat: -16.8, lon: -180 }, { lat: -16.8, lon: 179.9 }],
+    ['at a subnormal longitude', { lat: 80, lon: 0 }, { lat: 80, lon: 3e-322 }],
     ['across the pole', { lat: 89.9, lon: 10 }, { lat: 89.9, lon: -170 }],
   ])('includes a find %s', async (_description, center, point) => {
     const findId = await postFindAt(point);
