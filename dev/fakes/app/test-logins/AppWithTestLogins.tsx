@@ -54,5 +54,6 @@ const useStyles = createUseStyles((colors) => ({
     height: sizes.touchTarget,
     borderRadius: radii.round,
     backgroundColor: colors.highlight,
+    opacity: 0.6,
   },
 }));

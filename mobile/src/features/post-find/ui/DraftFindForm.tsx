@@ -1,3 +1,4 @@
+import { useIsOnline } from '@pinecap/mobile/shared/api';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useServices } from '@pinecap/mobile/shared/platform';
 import { type Preference, usePreference } from '@pinecap/mobile/shared/storage';
@@ -17,6 +18,7 @@ const draftPreference: Preference<FindFormValues | null> = {
 export function DraftFindForm(props: Pick<FindFormProps, 'PhotoPicker' | 'tileLayers'>) {
   const { t } = useTranslation(['finds', 'common']);
   const { photos } = useServices();
+  const isOnline = useIsOnline();
   const [draft, setDraft] = usePreference(draftPreference);
   const [initialValues, setInitialValues] = useState(() =>
     draft ? restoreDraft(draft) : createEmptyValues(randomUUID()),
@@ -30,12 +32,17 @@ export function DraftFindForm(props: Pick<FindFormProps, 'PhotoPicker' | 'tileLa
     setIsConfirmingDiscard(false);
   }
 
-  const notice = hasInput(initialValues) && (
-    <Notice
-      icon="history"
-      title={t('form.draftRestored')}
-      action={{ label: t('form.discardDraft'), onPress: () => setIsConfirmingDiscard(true) }}
-    />
+  const notice = (
+    <>
+      {hasInput(initialValues) && (
+        <Notice
+          icon="history"
+          title={t('form.draftRestored')}
+          action={{ label: t('form.discardDraft'), onPress: () => setIsConfirmingDiscard(true) }}
+        />
+      )}
+      {!isOnline && <Notice icon="cloud-off-outline" message={t('form.offlineDraft')} />}
+    </>
   );
 
   return (

@@ -3,7 +3,7 @@ import { getErrorMessage, useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useAppNavigation } from '@pinecap/mobile/shared/navigation';
 import type { MapTileLayer } from '@pinecap/mobile/shared/platform';
 import { Button, DiscardGuard, Notice, Screen, showToast } from '@pinecap/mobile/shared/ui';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import type { FindFormValues } from '../model/find-form';
 import { useFindForm } from '../model/use-find-form';
@@ -11,6 +11,7 @@ import { FieldError } from './FieldError';
 import { LocationField } from './LocationField';
 import { PhotoField, type PhotoPickerComponent } from './PhotoField';
 import { SpeciesField } from './SpeciesField';
+import { SpeciesSuggestions } from './SpeciesSuggestions';
 import { VisibilityField } from './VisibilityField';
 
 export interface FindFormProps {
@@ -39,6 +40,9 @@ export function FindForm({
     onDraftChange,
   );
   const { isDirty, errors } = form.formState;
+  const [isSuggesting, setIsSuggesting] = useState(false);
+  const closeSuggestions = () => setIsSuggesting(false);
+  const submitLabel = t(isEditing ? 'common:actions.save' : 'form.postTitle');
   const successMessage = t(isEditing ? 'form.saved' : 'form.posted');
 
   useEffect(() => {
@@ -49,20 +53,13 @@ export function FindForm({
 
   const footer = (
     <>
-      {!isOnline && (
-        <Notice
-          tone="warning"
-          icon="cloud-off-outline"
-          title={t('common:needsInternet')}
-          message={onDraftChange && t('form.offlineDraft')}
-        />
-      )}
+      {isSuggesting && <SpeciesSuggestions onClose={closeSuggestions} />}
       {isOnline && saving.isError && (
         <Notice tone="danger" message={getErrorMessage(saving.error)} />
       )}
       {Object.keys(errors).length > 0 && <FieldError message={t('form.incomplete')} />}
       <Button
-        label={t(isEditing ? 'common:actions.save' : 'form.postTitle')}
+        label={isOnline ? submitLabel : t('common:needsInternet')}
         isDisabled={!isOnline}
         isLoading={saving.isPending || saving.isSuccess}
         onPress={submitForm}
@@ -71,15 +68,15 @@ export function FindForm({
   );
 
   return (
-    <Screen title={t(isEditing ? 'form.editTitle' : 'form.postTitle')} footer={footer}>
-      {notice}
-      <FormProvider {...form}>
+    <FormProvider {...form}>
+      <Screen title={t(isEditing ? 'form.editTitle' : 'form.postTitle')} footer={footer}>
+        {notice}
         <PhotoField PhotoPicker={PhotoPicker} onAdd={addPhoto} onRemove={removePhoto} />
-        <SpeciesField />
+        <SpeciesField onType={() => setIsSuggesting(true)} />
         <LocationField tileLayers={tileLayers} />
         <VisibilityField isDisabled={saving.isPending} />
-      </FormProvider>
-      {!onDraftChange && <DiscardGuard hasUnsavedInput={isDirty && !saving.isSuccess} />}
-    </Screen>
+        {!onDraftChange && <DiscardGuard hasUnsavedInput={isDirty && !saving.isSuccess} />}
+      </Screen>
+    </FormProvider>
   );
 }
