@@ -51,6 +51,9 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>) {
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
+      // A horizontal drag belongs to the content, such as a slider.
+      activeOffsetY={[-10, 10]}
+      failOffsetX={[-10, 10]}
       topInset={insets.top + spacing.xl}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
