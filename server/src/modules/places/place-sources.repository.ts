@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import { createPlaceBatches, type PlaceBatch, type PlaceRecords } from './place-batch.ts';
 
+export const TOWNS_SOURCE = 'bundled:towns';
+
 export interface BundledSource {
   source: string;
   version: string;
@@ -29,7 +31,12 @@ export async function replacePlaces(
     await insertBatch(transaction, batch);
     placeCount += batch.places.length;
   }
+  // With statistics that lack the new rows, the joins below would be planned as nested loops.
+  await sql`analyze places (id, source, geonames_id, country_code), place_terms`.execute(
+    transaction,
+  );
   await deleteReplacedPlaces(transaction, source, firstId);
+  await inferMissingAreas(transaction, firstId);
   return placeCount;
 }
 
@@ -47,7 +54,6 @@ export async function replaceBundledPlaces(
       .onConflict((conflict) => conflict.column('source').doUpdateSet(bundle))
       .execute();
   });
-  await analyzePlaces(database);
 }
 
 export async function isBundleLoaded(database: Database, bundle: BundledSource): Promise<boolean> {
@@ -57,11 +63,6 @@ export async function isBundleLoaded(database: Database, bundle: BundledSource):
     .where('source', '=', bundle.source)
     .executeTakeFirst();
   return stored?.version === bundle.version;
-}
-
-/** Updates the planner's statistics after a load, ahead of autovacuum. */
-export async function analyzePlaces(database: Database): Promise<void> {
-  await sql`analyze places (id, source, geonames_id), place_terms`.execute(database);
 }
 
 async function getNextPlaceId(transaction: Database): Promise<number> {
@@ -100,5 +101,37 @@ async function deleteReplacedPlaces(transaction: Database, source: string, first
     )
     delete from place_terms
     where exists (select from replaced) and place_id in (select id from replaced)
+  `.execute(transaction);
+}
+
+/**
+ * OpenStreetMap nodes name no country or region. Each new place without a country takes those
+ * that its three nearest towns, within about 15 km, agree on.
+ */
+async function inferMissingAreas(transaction: Database, firstNewId: number): Promise<void> {
+  await sql`
+    with added as materialized (
+      select id, lat, lon,
+        floor(lat * 10) + row_offset as grid_row, floor(lon * 10) + column_offset as grid_column
+      from places, generate_series(-1, 1) as row_offset, generate_series(-1, 1) as column_offset
+      where id >= ${firstNewId} and country_code is null
+    ), neighbors as (
+      select added.id, towns.country_code, towns.region, towns.area_words, row_number() over (
+        partition by added.id
+        order by point(towns.lat - added.lat, (towns.lon - added.lon) * cosd(added.lat)) <-> point(0, 0)
+      ) as distance_rank
+      from added join places towns
+        on floor(towns.lat * 10) = grid_row and floor(towns.lon * 10) = grid_column
+      where towns.source = ${TOWNS_SOURCE}
+    ), areas as (
+      select id, min(country_code) as country_code,
+        case when min(region) = max(region) then min(region) end as region,
+        string_agg(distinct area_words, ' ') as area_words
+      from neighbors where distance_rank <= 3
+      group by id having min(country_code) = max(country_code)
+    )
+    update places
+    set country_code = areas.country_code, region = areas.region, area_words = areas.area_words
+    from areas where places.id = areas.id
   `.execute(transaction);
 }

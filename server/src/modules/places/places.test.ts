@@ -147,6 +147,21 @@ describe('response', () => {
     expect(places.filter(({ name }) => name === 'Ordino')).toMatchObject([{ country: 'Andorra' }]);
   });
 
+  test('a place without a country takes that of the towns around it', async () => {
+    await replaceTestPlaces([{ name: 'Fuente Zzyzx', kind: 'spring', lat: 41.93, lon: -2.87 }]);
+
+    expect(await findFirstPlace('Fuente Zzyzx')).toMatchObject({
+      region: 'Castille and León',
+      country: 'Spain',
+    });
+  });
+
+  test('a place between the towns of two countries takes neither', async () => {
+    await replaceTestPlaces([{ name: 'Fuente Zzyzx', kind: 'spring', lat: 42.433, lon: 1.938 }]);
+
+    expect(await findFirstPlace('Fuente Zzyzx')).toMatchObject({ region: null, country: null });
+  });
+
   test('the cursor continues the list', async () => {
     const firstPage = (await requestPlaces({ query: 'san', limit: '3' })).json<Page<Place>>();
 

@@ -4,7 +4,7 @@ import type { Tinypool } from 'tinypool';
 import type { CoreDependencies } from '../../../core-dependencies.ts';
 import { runWithAdvisoryLock } from '../../../database/advisory-lock.ts';
 import { createProcessPool } from '../../../lib/process-pool.ts';
-import { isBundleLoaded, replaceBundledPlaces } from '../place-sources.repository.ts';
+import { isBundleLoaded, replaceBundledPlaces, TOWNS_SOURCE } from '../place-sources.repository.ts';
 import { getTownsPath, MOUNTAINS_PATH } from './bundled-files.ts';
 import type { LoadTownsTask } from './load-towns.worker.ts';
 import { readMountains } from './mountains-reader.ts';
@@ -46,7 +46,7 @@ export class GazetteerLoader {
   private async loadTowns(): Promise<void> {
     const { database, settings } = this.dependencies;
     const { size } = await stat(getTownsPath());
-    const bundle = { source: 'bundled:towns', version: `${INDEX_VERSION}:${size}` };
+    const bundle = { source: TOWNS_SOURCE, version: `${INDEX_VERSION}:${size}` };
     if (await isBundleLoaded(database, bundle)) return;
 
     this.processPool = createProcessPool({

@@ -5,17 +5,15 @@ import type { Database } from '../../../database/connection.ts';
 import { downloadFile } from '../../../lib/download-file.ts';
 import { startProgressBar } from '../../../lib/progress-bar.ts';
 import type { PlaceRecord } from '../place-record.ts';
-import { analyzePlaces, replacePlaces } from '../place-sources.repository.ts';
+import { replacePlaces } from '../place-sources.repository.ts';
 import { readGeonamesDump } from './dump-reader.ts';
 
 /** Imports a dump in one transaction, and returns the number of places. */
-export async function importGeonamesFile(database: Database, path: string): Promise<number> {
+export function importGeonamesFile(database: Database, path: string): Promise<number> {
   const source = `geonames:${parse(path).name.toUpperCase()}`;
-  const placeCount = await database
+  return database
     .transaction()
     .execute((transaction) => replacePlaces(transaction, source, readWithProgressBar(path)));
-  await analyzePlaces(database);
-  return placeCount;
 }
 
 export async function importGeonamesCountry(
