@@ -106,7 +106,7 @@ describe('names', () => {
     const { phone } = await openSearch();
     await enterText(FIELD_LABEL, 'pic');
 
-    await pressButton(/Mountain · 2,740\sm · Canillo, Andorra · [\d,.]+\skm/);
+    await pressButton(/Mountain · 2,740\sm · [\d,.]+\skm\s?Canillo, Andorra/);
 
     const expectedCamera = { center: { lat: 42.586, lon: 1.567 }, zoom: 13.5 };
     await waitFor(() => expect(phone.map.camera).toMatchObject(expectedCamera));

@@ -31,7 +31,7 @@ export function parseAngle(angle: string): number {
   return angle.startsWith('-') ? -magnitude : magnitude;
 }
 
-const CONTEXT_LENGTH = 20;
+const CONTEXT_LENGTH = 30;
 
 /** Returns the text just before and just after `match`. */
 export function getMatchContext({ 0: matchedText, index = 0, input = '' }: RegExpMatchArray) {

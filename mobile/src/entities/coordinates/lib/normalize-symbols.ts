@@ -9,6 +9,7 @@ export function normalizeSymbols(text: string): string {
     .replace(/[\uff01-\uff5e]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC'))
     .replace(/\s+/g, ' ')
     .replace(/(\d) ?(?:degrees|deg|grados)\b/gi, '$1°')
+    .replace(/(\d)d ?(\d{1,2})m ?([\d.]{1,10})s/g, '$1°$2\'$3"')
     .replace(/(\d, ?-) (?=\d)/g, '$1')
     .trim();
 }

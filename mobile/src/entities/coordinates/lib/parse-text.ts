@@ -5,6 +5,7 @@ import {
   parseDecimalPair,
   parseEmbeddedDecimalPair,
   parseGeometryPoint,
+  parseShortDecimalPair,
   parseSignedMarkedPair,
 } from './notations/signed-pair';
 import { type NotationParser, type ParseResult, runParsers } from './parse-result';
@@ -20,6 +21,7 @@ const NOTATION_PARSERS: NotationParser[] = [
   parseSignedMarkedPair,
   parseDecimalPair,
   parseEmbeddedDecimalPair,
+  parseShortDecimalPair,
 ];
 
 /** Parses normalized text that contains no link. */

@@ -1,7 +1,7 @@
 import type { Place, PlaceKind } from '@pinecap/contracts/places';
 import { formatCoordinates, getDistanceMeters } from '@pinecap/mobile/entities/position';
 import { useTranslation, useUnits } from '@pinecap/mobile/shared/i18n';
-import { type IconName, Row } from '@pinecap/mobile/shared/ui';
+import { type IconName, Row, Text } from '@pinecap/mobile/shared/ui';
 import { createMapTarget, type ResultListProps, type SearchResult } from '../model/search-result';
 
 const ICON_BY_KIND: Record<PlaceKind, IconName> = {
@@ -55,18 +55,20 @@ export function ResultRow({
     case 'place': {
       const { name, kind, elevationMeters } = result.place;
       const elevation = elevationMeters === null ? undefined : formatElevation(elevationMeters);
+      const area = formatArea(result.place);
       return (
         <Row
           icon={ICON_BY_KIND[kind]}
           title={name}
-          subtitle={joinDetails([
-            t(`kinds.${kind}`),
-            elevation,
-            formatArea(result.place),
-            distance,
-          ])}
+          subtitle={joinDetails([t(`kinds.${kind}`), elevation, distance])}
           onPress={selectResult}
-        />
+        >
+          {area !== '' && (
+            <Text variant="caption" color="textSecondary">
+              {area}
+            </Text>
+          )}
+        </Row>
       );
     }
   }

@@ -61,5 +61,6 @@ function isPartialAngle(match: RegExpMatchArray): boolean {
   const { before, after } = getMatchContext(match);
   const hasFractions = /\d[.,]\d{1,20}\D.{0,30}\d[.,]\d|°/.test(match[0]);
   const isAfterNumber = hasFractions ? /^[\d ]*\d\W? ?$/.test(before) : /\d $/.test(before);
-  return isAfterNumber || /^ [\d.,]+['"]?$/.test(after);
+  const isBeforeNumber = /\d$/.test(match[0]) && /^ [\d.,]+['"]?$/.test(after);
+  return isAfterNumber || isBeforeNumber;
 }

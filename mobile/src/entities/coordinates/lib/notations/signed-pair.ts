@@ -19,6 +19,11 @@ const EMBEDDED_PAIR_PATTERN = new RegExp(
   `${NUMBER_START}${PRECISE_DECIMAL}${PAIR_SEPARATOR}${PRECISE_DECIMAL}(?![\\d°']|\\.\\d)${WORD_END}`,
   'g',
 );
+const SHORT_DECIMAL = '(-?\\d{1,3}\\.\\d{1,20})';
+const SHORT_PAIR_PATTERN = new RegExp(
+  `${NUMBER_START}${SHORT_DECIMAL}, ?${SHORT_DECIMAL}${NUMBER_END}${WORD_END}`,
+  'g',
+);
 const MARKED_PAIR_PATTERN = new RegExp(
   `${NUMBER_START}(${MARKED_ANGLE})${PAIR_SEPARATOR}(${MARKED_ANGLE})${NUMBER_END}`,
   'g',
@@ -26,7 +31,9 @@ const MARKED_PAIR_PATTERN = new RegExp(
 
 /** `42,1` is one number, `12/10` is a date, and `42,1,3` can be split in two ways. */
 const AMBIGUOUS_PATTERN = /^[+-]?\d+(?:[,/ ]\d+|,\d+,\d+)$/;
-const UNIT_PATTERN = /^ ?(?:[€$£%]|(?:k?m|k?g|ft|met(?:er|re|ro)s?|euros?)\b)/i;
+const CAPTION_PATTERN = /\b(?:coord\w*|gps|lat|lon|lng|long)\W{1,3}$/i;
+const LONGITUDE_FIRST_PATTERN = /\b(?:lon\w*|lng)\W{1,3}lat\w*\W{1,4}$/i;
+const UNIT_PATTERN = /^ ?(?:[€$£%]|°[CF]|(?:k?m|k?g|ft|met(?:er|re|ro)s?|euros?)\b)/i;
 
 /** `42.1, -3.5` or `42,1 -3,5` with nothing around it but brackets and punctuation. */
 export function parseDecimalPair(text: string): ParseResult | undefined {
@@ -38,16 +45,20 @@ export function parseDecimalPair(text: string): ParseResult | undefined {
 
 /** `See you at 42.15907, -3.21846`. Prices and weights have fewer decimals. */
 export function parseEmbeddedDecimalPair(text: string): ParseResult | undefined {
-  const matches = [...text.matchAll(EMBEDDED_PAIR_PATTERN)];
-  return mergeResults(
-    matches.filter((match) => !hasOneHemisphere(match) && !isQuantityPair(match)).map(readPair),
+  return readUnambiguousPairs([...text.matchAll(EMBEDDED_PAIR_PATTERN)]);
+}
+
+/** `Pine ridge 42.1, -3.5` or `GPS: 42.1, 3.5`: a sign or a caption makes up for few decimals. */
+export function parseShortDecimalPair(text: string): ParseResult | undefined {
+  const matches = [...text.matchAll(SHORT_PAIR_PATTERN)].filter(
+    (match) => match[0].includes('-') || CAPTION_PATTERN.test(getMatchContext(match).before),
   );
+  return readUnambiguousPairs(matches);
 }
 
 /** `42°07'31", -3°28'17"` */
 export function parseSignedMarkedPair(text: string): ParseResult | undefined {
-  const matches = [...text.matchAll(MARKED_PAIR_PATTERN)];
-  return mergeResults(matches.filter((match) => !hasOneHemisphere(match)).map(readPair));
+  return readUnambiguousPairs([...text.matchAll(MARKED_PAIR_PATTERN)]);
 }
 
 /** `POINT(-3.5 42.1)` and `"coordinates": [-3.5, 42.1]`: WKT and GeoJSON put longitude first. */
@@ -59,8 +70,17 @@ export function parseGeometryPoint(text: string): ParseResult | undefined {
   return lat && lon ? createResult(Number(lat), Number(lon)) : undefined;
 }
 
-function readPair([, lat = '', lon = '']: RegExpMatchArray): ParseResult {
-  return createResult(parseAngle(lat), parseAngle(lon));
+function readUnambiguousPairs(matches: RegExpMatchArray[]): ParseResult | undefined {
+  return mergeResults(
+    matches.filter((match) => !hasOneHemisphere(match) && !isQuantityPair(match)).map(readPair),
+  );
+}
+
+/** Latitude comes first, except after a caption such as `Lon/Lat:`. */
+function readPair(match: RegExpMatchArray): ParseResult {
+  const [first = NaN, second = NaN] = match.slice(1).map(parseAngle);
+  const isLongitudeFirst = LONGITUDE_FIRST_PATTERN.test(getMatchContext(match).before);
+  return isLongitudeFirst ? createResult(second, first) : createResult(first, second);
 }
 
 /** Ignoring the letter in `42.1375, 3.5208 W` would give a point in the wrong hemisphere. */
