@@ -37,7 +37,14 @@ export function createAlertsModule(dependencies: AlertsDependencies): ServerModu
       [ALERTS_TASK]: (_payload, { abortSignal }) => sendDueAlerts(dependencies, abortSignal),
     },
     // Every UTC offset is a multiple of 5 minutes, and each tick retries an unfinished run.
-    cronItems: [{ task: ALERTS_TASK, match: '*/5 * * * *', options: { maxAttempts: 1 } }],
+    // The backfill makes a worker that starts after an outage catch up at once.
+    cronItems: [
+      {
+        task: ALERTS_TASK,
+        match: '*/5 * * * *',
+        options: { maxAttempts: 1, backfillPeriod: 5 * 60_000 },
+      },
+    ],
     exportAccountData: (accountId) => alerts.exportAccountData(accountId),
   };
 }
