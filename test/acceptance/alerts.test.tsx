@@ -184,7 +184,7 @@ test('a tap on the notification opens Conditions from a cold start', async () =>
   phone.notifications.emitTap();
   await launchApp(phone);
 
-  expect(await screen.findByText('Past rain 42.2 mm')).toBeVisible();
+  expect(await screen.findByText('42.2 mm fell')).toBeVisible();
   expect(screen.getByText('Low 6.4 °C')).toBeVisible();
 });
 
@@ -197,5 +197,5 @@ test('Conditions uses the units of the phone', async () => {
   act(() => phone.notifications.emitTap());
 
   expect(await screen.findByText('1.18 in needed')).toBeVisible();
-  expect(screen.getByText('Needs more than 32 °F')).toBeVisible();
+  expect(screen.getByText('Needs over 32 °F')).toBeVisible();
 });

@@ -46,9 +46,10 @@ export class FakeAdProvider implements AdProvider {
     const { Artwork, ...texts } = SAMPLE_ADS[placement];
     const ad = { id: placement, placement, ...texts, Media: Artwork, release() {} };
     if (placement !== 'video') return ad;
-    this.forcedEnd.setState(null);
+    const { videoDurationMs, forcedEnd } = this;
+    forcedEnd.setState(null);
     const Media = (props: AdMediaProps) => (
-      <FakeVideo durationMs={this.videoDurationMs} forcedEnd={this.forcedEnd} {...props}>
+      <FakeVideo durationMs={videoDurationMs} forcedEnd={forcedEnd} {...props}>
         <Artwork />
       </FakeVideo>
     );

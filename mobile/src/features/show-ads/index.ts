@@ -1,5 +1,5 @@
 export type { AdOutcome } from './model/full-screen-ad';
 export { usePlayVideoAd } from './model/use-play-video-ad';
 export { AdBanner } from './ui/AdBanner';
-export { FullScreenAdHost } from './ui/FullScreenAdHost';
+export { ContentUnderAds, FullScreenAdHost } from './ui/FullScreenAdHost';
 export { LaunchCounter } from './ui/LaunchCounter';

@@ -7,7 +7,7 @@ import { View, type ViewStyle } from 'react-native';
 
 const PLOT_HEIGHT = 112;
 const THRESHOLD_MM = ALERT_THRESHOLDS.minRecentRainMm;
-const MIN_AXIS_MM = 1.15 * THRESHOLD_MM;
+const AXIS_MARGIN_FACTOR = 1.12;
 
 function sumKnownRainMm(rainDays: AlertDecision['rainDays']): number {
   return rainDays.reduce((totalMm, { rainMm }) => totalMm + (rainMm ?? 0), 0);
@@ -18,7 +18,7 @@ export function RainChart({ decision: { rainDays, conditions } }: { decision: Al
   const styles = useStyles();
   const { t } = useTranslation('alerts', { keyPrefix: 'conditions' });
   const { formatRainfall } = useUnits();
-  const axisMm = Math.max(MIN_AXIS_MM, sumKnownRainMm(rainDays));
+  const axisMm = AXIS_MARGIN_FACTOR * Math.max(THRESHOLD_MM, sumKnownRainMm(rainDays));
   const getHeight = (rainMm: number) => (PLOT_HEIGHT * rainMm) / axisMm;
   const formatRain = (rainMm: number | null) =>
     rainMm === null ? t('noData') : formatRainfall(rainMm);
@@ -87,7 +87,12 @@ function LegendItem({ label, swatchStyle }: { label: string; swatchStyle: ViewSt
 }
 
 const useStyles = createUseStyles((colors) => ({
-  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   chart: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
   column: { flex: 1, gap: spacing.xs },
   bar: {
@@ -97,8 +102,8 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: 6,
     backgroundColor: colors.background,
   },
-  daily: { backgroundColor: colors.position },
-  earlier: { backgroundColor: colors.water, opacity: 0.45 },
+  daily: { backgroundColor: colors.accent },
+  earlier: { backgroundColor: colors.ownMarker, opacity: 0.4 },
   threshold: { height: 2, backgroundColor: colors.textPrimary },
   line: { position: 'absolute', left: -spacing.xs, right: -spacing.xs },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },

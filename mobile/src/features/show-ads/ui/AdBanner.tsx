@@ -12,6 +12,8 @@ import { useShownAd } from '../model/use-shown-ad';
 import { ReportAdSheet } from './ReportAdSheet';
 
 const MAX_TEXT_SCALE = 1.3;
+/** The card continues behind the tab bar, so no scrolled content shows between the two. */
+const TAB_BAR_OVERLAP = 56;
 
 /** Renders nothing for Pro users, while offline, and until a creative has loaded. */
 export function AdBanner() {
@@ -71,10 +73,13 @@ const useStyles = createUseStyles((colors) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    padding: spacing.xs,
+    padding: spacing.sm,
+    paddingRight: spacing.xs,
+    paddingBottom: TAB_BAR_OVERLAP,
+    marginBottom: -TAB_BAR_OVERLAP,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radii.row,
+    borderRadius: 20,
     backgroundColor: colors.background,
     boxShadow: shadows.floating,
   },

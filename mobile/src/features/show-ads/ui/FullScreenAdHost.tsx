@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFullScreenAdStore } from '../model/full-screen-ad';
 import { useAppOpenAd } from '../model/use-app-open-ad';
 import { FullScreenAd } from './FullScreenAd';
@@ -11,3 +12,19 @@ export function FullScreenAdHost() {
   useEffect(() => () => presentation?.finish('closed_early'), [presentation]);
   return presentation && <FullScreenAd key={presentation.ad.id} {...presentation} />;
 }
+
+/** Hides `children` from TalkBack while an ad covers them, because Android ignores `aria-modal`. */
+export function ContentUnderAds({ children }: { children: ReactNode }) {
+  const isCovered = useFullScreenAdStore((state) => state.presentation !== null);
+  return (
+    <View
+      collapsable={false}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={styles.content}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

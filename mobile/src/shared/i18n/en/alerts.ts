@@ -70,10 +70,10 @@ export const alerts = {
       north: 'September to December',
       south: 'March to June',
     },
-    recentRain: { title: 'Past rain {{value}}', hint: 'Needs {{min}} or more' },
-    low: { title: 'Low {{value}}', hint: 'Needs more than {{min}}' },
+    recentRain: { title: '{{value}} fell', hint: 'Needs {{min}}' },
+    low: { title: 'Low {{value}}', hint: 'Needs over {{min}}' },
     high: { title: 'High {{value}}', hint: 'Needs {{min}} to {{max}}' },
-    tomorrowRain: { title: 'Rain {{value}}', hint: 'Needs less than {{max}}' },
+    tomorrowRain: { title: 'Rain {{value}}', hint: 'Needs under {{max}}' },
     interval_zero: 'You had an alert today. You get at most one in any 3 days.',
     interval_one: 'No alert today: you had one yesterday, and get at most one in any 3 days.',
     interval_other:
