@@ -55,7 +55,14 @@ it('has only the expected public routes', () => {
     .filter(({ security }) => security.length === 0)
     .map(({ path }) => path);
 
-  expect(publicPaths.sort()).toEqual(['/accounts', '/accounts/recovery', '/health', '/ping']);
+  expect(publicPaths.sort()).toEqual([
+    '/accounts',
+    '/accounts/recovery',
+    '/ads/{id}/media',
+    '/health',
+    '/ping',
+    '/tiles/{layer}/{z}/{x}/{y}.png',
+  ]);
 });
 
 it('logs the route pattern and no token, code, search text or position', async () => {

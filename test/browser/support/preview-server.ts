@@ -13,6 +13,7 @@ export async function startPreview(buildDirectory: string) {
   const staticServer = fastify().register(fastifyStatic, { root: buildDirectory });
   return {
     apiUrl: server.url,
+    databaseUrl: environment.variables.DATABASE_URL,
     previewUrl: await staticServer.listen({ host: '127.0.0.1', port: 0 }),
     async stop() {
       await Promise.all([staticServer.close(), server.stop()]);

@@ -1,7 +1,7 @@
 import { useTimeZoneSync } from '@pinecap/mobile/entities/account';
 import { InvitationPrompt } from '@pinecap/mobile/features/add-friend';
 import { AlertsSync } from '@pinecap/mobile/features/receive-alerts';
-import { FullScreenAdHost } from '@pinecap/mobile/features/show-ads';
+import { ContentUnderAds, FullScreenAdHost } from '@pinecap/mobile/features/show-ads';
 import { PurchaseSync } from '@pinecap/mobile/features/subscribe';
 import type { RootRoutes } from '@pinecap/mobile/shared/navigation';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -35,11 +35,13 @@ export function RootNavigator() {
   useTimeZoneSync();
   return (
     <NavigationRoot>
-      <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
+      <ContentUnderAds>
+        <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
+          {Object.entries(screens).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </ContentUnderAds>
       <AlertsSync />
       <PurchaseSync />
       <InvitationPrompt />
