@@ -1,5 +1,6 @@
 import type { Point } from '@pinecap/contracts/common';
 import { isPointInPolygon } from 'geolib';
+import { getExtent } from '../geometry/mercator.ts';
 
 /** Longitude and latitude, clockwise. Includes Iceland, Cyprus, the Azores and the Canaries. */
 // prettier-ignore
@@ -15,6 +16,8 @@ const EUROPE_OUTLINE: [number, number][] = [
   [12, 34.7], [11.5, 37.7], [2, 37.4], [-2, 36], [-6, 35.95], [-10.5, 33], [-13.1, 29],
   [-14, 27.4], [-18.5, 27.3],
 ];
+
+export const EUROPE_BOUNDS = getExtent(EUROPE_OUTLINE.map(([x, y]) => ({ x, y })));
 
 export function isInEurope({ lat, lon }: Point): boolean {
   return isPointInPolygon([lon, lat], EUROPE_OUTLINE);

@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import type { Bounds, Coverage, Dataset } from '@pinecap/contracts/terrain';
 import type { CoreDependencies } from '../../../core-dependencies.ts';
 import { replacePlaces } from '../../places/index.ts';
-import { mergeExtents } from '../geometry/mercator.ts';
+import { intersectExtents } from '../geometry/mercator.ts';
 import { deleteRegion, insertRegion, lockRegions, updateCoverage } from '../regions.repository.ts';
-import { isInEurope } from './europe.ts';
+import { EUROPE_BOUNDS, isInEurope } from './europe.ts';
 import type { ConiferScheme } from './geotiff/conifer-classes.ts';
 import { readGeoTiff } from './geotiff/geotiff-reader.ts';
 import { importConifers } from './geotiff/import-conifers.ts';
@@ -67,24 +67,25 @@ export function removeRegion({ database }: CoreDependencies, name: string): Prom
 }
 
 async function importDatasets(context: ImportContext, request: RegionImport) {
-  const { publishers, credits } = request;
+  const { publishers, credits, coniferClasses } = request;
   // The OSM file takes longest, so a mistyped raster is reported before it is read.
   let elevationFiles = await resolveRasters(context, request.elevation ?? []);
   let [coniferFile] = await resolveRasters(context, request.conifers ? [request.conifers] : []);
   const osmFile = await resolveInputFile(request.osm, context.temporaryDirectory);
 
   const { area: osmArea, places } = await importOsm(context, osmFile);
+  const europeanBoxes = osmArea.boxes
+    .map((box) => intersectExtents(box, EUROPE_BOUNDS))
+    .filter((box) => box !== undefined);
   if (publishers && elevationFiles.length === 0)
     elevationFiles = await publishers.downloadElevation(osmArea.boxes);
-  if (publishers && !coniferFile && osmArea.boxes.some(isCenteredInEurope))
+  if (publishers && !coniferFile && europeanBoxes.some(isCenteredInEurope))
     coniferFile = await publishers.downloadConifers();
 
   const importedAreas = [osmArea];
   for (const file of elevationFiles) importedAreas.push(await importElevation(context, file));
-  if (coniferFile) {
-    const bounds = mergeExtents(osmArea.boxes);
-    importedAreas.push(await importConifers(context, coniferFile, bounds, request.coniferClasses));
-  }
+  if (coniferFile && europeanBoxes.length > 0)
+    importedAreas.push(await importConifers(context, coniferFile, europeanBoxes, coniferClasses));
 
   const areas = importedAreas
     .filter(({ boxes }) => boxes.length > 0)

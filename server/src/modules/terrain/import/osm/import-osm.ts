@@ -16,7 +16,7 @@ import { OsmExtractor } from './osm-extractor.ts';
 import { readOsmBlocks } from './osm-reader.ts';
 
 const MAX_PENDING_PARTS = 100_000;
-const OSM_CREDIT = '© OpenStreetMap contributors';
+const OSM_CREDIT = '© OpenStreetMap';
 
 /** Stores the roads, trails, water and labels of `file`, and returns its coverage and places. */
 export async function importOsm(
