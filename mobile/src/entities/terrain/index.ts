@@ -1,5 +1,5 @@
 export { useCoverage, useSunlight, useTerrain } from './api/terrain.queries';
-export { useReliefStats } from './model/use-relief-stats';
+export { describeStat, useReliefStats } from './model/use-relief-stats';
 export { TerrainProblem } from './ui/TerrainProblem';
 export { TerrainStats } from './ui/TerrainStats';
 export { TerrainSummary } from './ui/TerrainSummary';

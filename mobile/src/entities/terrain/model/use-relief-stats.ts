@@ -1,5 +1,5 @@
 import type { Terrain } from '@pinecap/contracts/terrain';
-import { useTranslation, useUnits } from '@pinecap/mobile/shared/i18n';
+import { i18n, useTranslation, useUnits } from '@pinecap/mobile/shared/i18n';
 import type { IconName } from '@pinecap/mobile/shared/ui';
 import { getSlopeDirection } from './slope-direction';
 
@@ -10,6 +10,11 @@ export interface TerrainStat {
   /** Read by screen readers in place of `value`. */
   description?: string;
   icon?: IconName;
+}
+
+/** Returns what a screen reader says for `stat`. */
+export function describeStat({ label, value, description }: TerrainStat): string {
+  return `${label}: ${description ?? value ?? i18n.t('loading')}`;
 }
 
 /** Formats the elevation and the slope of `terrain` in the user's units. */

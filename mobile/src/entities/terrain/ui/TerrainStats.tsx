@@ -2,7 +2,7 @@ import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { createUseStyles, spacing } from '@pinecap/mobile/shared/theme';
 import { Icon, Text } from '@pinecap/mobile/shared/ui';
 import { View } from 'react-native';
-import type { TerrainStat } from '../model/use-relief-stats';
+import { describeStat, type TerrainStat } from '../model/use-relief-stats';
 
 interface TerrainStatsProps {
   stats: TerrainStat[];
@@ -14,7 +14,7 @@ const MAX_COLUMN_FONT_SCALE = 1.3;
 
 export function TerrainStats({ stats, isStacked }: TerrainStatsProps) {
   const styles = useStyles();
-  const { t } = useTranslation(['layers', 'common']);
+  const { t } = useTranslation('layers');
   const maxFontScale = isStacked ? undefined : MAX_COLUMN_FONT_SCALE;
   return (
     <View style={!isStacked && styles.columns}>
@@ -23,7 +23,7 @@ export function TerrainStats({ stats, isStacked }: TerrainStatsProps) {
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: ${description ?? value ?? t('common:loading')}`}
+          aria-label={describeStat({ label, value, description })}
           style={isStacked ? styles.line : [styles.column, index > 0 && styles.divider]}
         >
           <View style={styles.value}>

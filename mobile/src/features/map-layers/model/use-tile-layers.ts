@@ -5,6 +5,8 @@ import { useServices } from '@pinecap/mobile/shared/platform';
 import { useMemo } from 'react';
 import { useActiveLayers } from './use-active-layers';
 
+const LAYERS_WITH_ELEVATIONS = new Set(['contours', 'roads']);
+
 /**
  * Returns the hillshade and the active layers, from the bottom. Their URLs contain the data
  * version, so that the map drops its cached tiles after an import.
@@ -22,7 +24,7 @@ export function useTileLayers() {
         id: layer,
         urlTemplate: api.getUri({
           url: `/tiles/${layer}/{z}/{x}/{y}.png`,
-          params: { version, units: layer === 'contours' ? unitSystem : undefined },
+          params: { version, units: LAYERS_WITH_ELEVATIONS.has(layer) ? unitSystem : undefined },
         }),
         minZoom: TILE_LAYER_SPECS[layer].minZoom,
         maxZoom: MAX_TILE_ZOOM,

@@ -49,7 +49,7 @@ export function LayerStatus({ center, zoom }: LayerStatusProps) {
       )}
       {credits.length > 0 && (
         <View style={styles.credit}>
-          <Text variant="tag" color="onMedia" maxFontSizeMultiplier={1}>
+          <Text variant="tag" color="onMedia" maxFontSizeMultiplier={1} style={styles.creditText}>
             {credits.join(' · ')}
           </Text>
         </View>
@@ -111,4 +111,5 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: radii.small,
     backgroundColor: colors.scrim,
   },
+  creditText: { fontSize: 10, lineHeight: 14 },
 }));

@@ -6,7 +6,6 @@ import Slider from '@react-native-community/slider';
 import type { Dayjs } from 'dayjs';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { NativeViewGestureHandler } from 'react-native-gesture-handler';
 import { getIlluminationAt } from '../model/sunlight';
 import { ILLUMINATION_ICONS } from './illumination-icons';
 
@@ -70,25 +69,24 @@ export function SunlightTimeline({ sunlight, initialTime }: SunlightTimelineProp
               ]}
             />
           ))}
+          <View style={[styles.cursor, { left: `${(100 * minute) / MINUTES_PER_DAY}%` }]} />
         </View>
-        {/* Without this handler, the sheet's pan gesture cancels a drag of the slider. */}
-        <NativeViewGestureHandler disallowInterruption shouldActivateOnStart>
-          <Slider
-            aria-label={t('sunlight.slider')}
-            aria-valuenow={minute}
-            aria-valuetext={selection}
-            minimumValue={0}
-            maximumValue={MINUTES_PER_DAY - STEP_MINUTES}
-            step={STEP_MINUTES}
-            tapToSeek
-            value={initialMinute}
-            onValueChange={setMinute}
-            minimumTrackTintColor={colors.borderStrong}
-            maximumTrackTintColor={colors.borderStrong}
-            thumbTintColor={colors.actionPrimary}
-            style={styles.slider}
-          />
-        </NativeViewGestureHandler>
+        <Slider
+          accessibilityLabel={t('sunlight.slider')}
+          accessibilityValue={{ text: selection }}
+          aria-valuenow={minute}
+
+          minimumValue={0}
+          maximumValue={MINUTES_PER_DAY - STEP_MINUTES}
+          step={STEP_MINUTES}
+          tapToSeek
+          value={initialMinute}
+          onValueChange={setMinute}
+          minimumTrackTintColor={colors.borderStrong}
+          maximumTrackTintColor={colors.borderStrong}
+          thumbTintColor={colors.actionPrimary}
+          style={styles.slider}
+        />
       </View>
       <View aria-hidden style={styles.legend}>
         {(['sun', 'shade', 'night'] as const).map((kind) => (
@@ -119,6 +117,15 @@ const useStyles = createUseStyles((colors) => ({
     marginTop: spacing.xs,
     marginHorizontal: TRACK_INSET,
     borderRadius: radii.small,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+  },
+  cursor: {
+    position: 'absolute',
+    width: 2,
+    height: '100%',
+    marginLeft: -1,
+    backgroundColor: colors.onMedia,
   },
   sun: { backgroundColor: colors.ownMarker },
   shade: { backgroundColor: colors.borderStrong },
@@ -131,5 +138,11 @@ const useStyles = createUseStyles((colors) => ({
     columnGap: spacing.lg,
   },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  swatch: { width: 12, height: 12, borderRadius: radii.round },
+  swatch: {
+    width: 12,
+    height: 12,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+  },
 }));

@@ -1,5 +1,6 @@
 import type { Point } from '@pinecap/contracts/common';
 import {
+  describeStat,
   TerrainProblem,
   TerrainStats,
   useReliefStats,
@@ -41,6 +42,7 @@ function ReadoutCard({ point, isMoving }: TerrainReadoutProps) {
     value: currentIllumination && t(`illumination.${currentIllumination}`),
     icon: currentIllumination && ILLUMINATION_ICONS[currentIllumination],
   };
+  const stats = [...reliefStats, illuminationStat];
 
   return (
     <>
@@ -50,11 +52,12 @@ function ReadoutCard({ point, isMoving }: TerrainReadoutProps) {
         </View>
       ) : (
         <Touchable
+          aria-label={stats.map(describeStat).join('. ')}
           accessibilityHint={t('sunlight.open')}
           onPress={() => setSheetPoint(isMoving ? null : point)}
           style={styles.card}
         >
-          <TerrainStats stats={[...reliefStats, illuminationStat]} />
+          <TerrainStats stats={stats} />
         </Touchable>
       )}
       {sheetPoint && <SunlightSheet point={sheetPoint} onClose={() => setSheetPoint(null)} />}
