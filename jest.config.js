@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@gorhom',
+  '@exodus',
   '@nodable',
   '@shopify/flash-list',
   'react-error-boundary',

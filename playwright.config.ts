@@ -1,17 +1,5 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-function findChromium(): string {
-  const path = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(directory, name)),
-    )
-    .find((candidate) => existsSync(candidate));
-  if (!path) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
-  return path;
-}
+import { launchOptions } from './test/browser/support/chromium.ts';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -38,13 +26,6 @@ export default defineConfig({
     permissions: ['geolocation', 'camera', 'clipboard-read', 'clipboard-write'],
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      args: [
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-        '--enable-unsafe-swiftshader',
-        '--use-fake-device-for-media-stream',
-      ],
-    },
+    launchOptions,
   },
 });

@@ -1,7 +1,18 @@
+import { resolve } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { fastify } from 'fastify';
+import { runCommand } from '../../support/run-command.ts';
 import { startServerProcess } from '../../support/server-process.ts';
 import { createTemporaryEnvironment } from '../../support/temporary-environment.ts';
+
+/** Bundles the browser preview and returns its directory. */
+export async function buildPreview(): Promise<string> {
+  const exitCode = await runCommand('npm', ['run', 'build', '--workspace', 'dev/browser'], {
+    EXPO_OFFLINE: '1',
+  });
+  if (exitCode !== 0) throw new Error(`the browser build failed with exit code ${exitCode}`);
+  return resolve('dev/browser/dist');
+}
 
 /** Serves the browser build in `buildDirectory`, beside a dev server on a temporary database. */
 export async function startPreview(buildDirectory: string) {

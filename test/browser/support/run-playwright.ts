@@ -1,13 +1,7 @@
-import { resolve } from 'node:path';
 import { runCommand } from '../../support/run-command.ts';
-import { startPreview } from './preview-server.ts';
+import { buildPreview, startPreview } from './preview-server.ts';
 
-const exportExitCode = await runCommand('npm', ['run', 'build', '--workspace', 'dev/browser'], {
-  EXPO_OFFLINE: '1',
-});
-if (exportExitCode !== 0) process.exit(exportExitCode);
-
-const preview = await startPreview(resolve('dev/browser/dist'));
+const preview = await startPreview(await buildPreview());
 try {
   process.exitCode = await runCommand('playwright', ['test', ...process.argv.slice(2)], {
     TEST_API_URL: preview.apiUrl,
