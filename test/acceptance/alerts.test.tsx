@@ -184,7 +184,7 @@ test('a tap on the notification opens Conditions from a cold start', async () =>
   phone.notifications.emitTap();
   await launchApp(phone);
 
-  expect(await screen.findByText('42.2 mm fell')).toBeVisible();
+  expect(await screen.findByText('Total 42.2 mm')).toBeVisible();
   expect(screen.getByText('Low 6.4 °C')).toBeVisible();
 });
 

@@ -4,7 +4,7 @@ import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import type { PlanOffer } from '@pinecap/mobile/shared/platform';
 import { spacing } from '@pinecap/mobile/shared/theme';
 import { Button, RadioRow, Text } from '@pinecap/mobile/shared/ui';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export interface PlanChoiceProps {
@@ -12,9 +12,17 @@ export interface PlanChoiceProps {
   isPurchasing: boolean;
   isDisabled: boolean;
   onPurchase: (offer: PlanOffer) => void;
+  /** Shown next to the button, where it is in view after a press. */
+  notice: ReactNode;
 }
 
-export function PlanChoice({ offers, isPurchasing, isDisabled, onPurchase }: PlanChoiceProps) {
+export function PlanChoice({
+  offers,
+  isPurchasing,
+  isDisabled,
+  onPurchase,
+  notice,
+}: PlanChoiceProps) {
   const { t } = useTranslation(['subscription', 'common']);
   const isOnline = useIsOnline();
   const [selectedPlan, setSelectedPlan] = useState<Plan>();
@@ -43,6 +51,7 @@ export function PlanChoice({ offers, isPurchasing, isDisabled, onPurchase }: Pla
           />
         ))}
       </View>
+      {notice}
       <Button
         label={isOnline ? actionLabel : t('common:needsInternet')}
         isLoading={isPurchasing}

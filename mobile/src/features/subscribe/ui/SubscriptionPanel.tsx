@@ -35,20 +35,24 @@ export function SubscriptionPanel() {
       </>
     );
   }
+
+  const isRestoreProblem = problem === 'nothing_to_restore' || problem === 'restore_failed';
+  const notice = problem && (
+    <Notice
+      tone={TONE_BY_PROBLEM[problem]}
+      title={t(`problems.${problem}.title`)}
+      message={t(`problems.${problem}.message`)}
+    />
+  );
   return (
     <>
       <PlanOffers
         isPurchasing={purchase.isPending}
         isDisabled={restore.isPending}
         onPurchase={purchase.mutate}
+        notice={!isRestoreProblem && notice}
       />
-      {problem && (
-        <Notice
-          tone={TONE_BY_PROBLEM[problem]}
-          title={t(`problems.${problem}.title`)}
-          message={t(`problems.${problem}.message`)}
-        />
-      )}
+      {isRestoreProblem && notice}
       <View style={styles.links}>
         <TextButton
           label={t('restore')}

@@ -70,7 +70,7 @@ export const alerts = {
       north: 'September to December',
       south: 'March to June',
     },
-    recentRain: { title: '{{value}} fell', hint: 'Needs {{min}}' },
+    recentRain: { title: 'Total {{value}}', hint: 'Needs {{min}}' },
     low: { title: 'Low {{value}}', hint: 'Needs over {{min}}' },
     high: { title: 'High {{value}}', hint: 'Needs {{min}} to {{max}}' },
     tomorrowRain: { title: 'Rain {{value}}', hint: 'Needs under {{max}}' },
