@@ -27,6 +27,7 @@ test.each([
   ['spaces around values', MANIFEST.replaceAll(',', ' , ')],
   ['a byte order mark and CRLF', `\uFEFF${MANIFEST.replaceAll('\n', '\r\n')}`],
   ['empty rows', `${MANIFEST}\n,,,\n`],
+  ['a line break and a NUL in a value', MANIFEST.replace('Núria Peña', '"Núria\nPeña\0"')],
   ['Windows paths', MANIFEST.replace('/', '\\')],
   [
     'column names as people type them',

@@ -48,6 +48,7 @@ function parseRecords(text: string): ManifestRecord[] {
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
     trim: true,
+    cast: (value) => value.replace(/[\s\p{Control}]+/gu, ' ').trim(),
   });
 }
 
@@ -56,7 +57,7 @@ function normalizeHeader(header: string[]): string[] {
     column.toLowerCase().replaceAll(' ', '_').replace('licence', 'license'),
   );
   const missingColumn = REQUIRED_COLUMNS.find((column) => !columns.includes(column));
-  if (missingColumn) throw new Error(`the header has no "${missingColumn}" column`);
+  if (missingColumn) throw new Error(`the first row has no "${missingColumn}" column`);
   return columns;
 }
 

@@ -54,7 +54,7 @@ async function getPhoto() {
   return (await getSnapshot()).photos[SCIENTIFIC];
 }
 
-test("publishes a species' largest photo with its author and licence", async () => {
+test('publishes the first high-resolution photo with its author and licence', async () => {
   await importPhotos(['small.webp', 'large.jpg']);
 
   expect(await getPhoto()).toMatchObject({ author: 'Author of large.jpg', license: 'CC BY' });
@@ -78,7 +78,13 @@ test('accepts a synonym as scientific_name', async () => {
   expect(await getPhoto()).toBeDefined();
 });
 
-test('falls back to the next photo when the largest is damaged', async () => {
+test('accepts a public-domain photo without an author', async () => {
+  await importPhotos(['small.webp'], { author: '', license: 'CC0' });
+
+  expect(await getPhoto()).toMatchObject({ author: 'unknown author', license: 'CC0' });
+});
+
+test('falls back to the next photo when the first is damaged', async () => {
   await importPhotos(['damaged.jpg', 'small.webp']);
 
   expect(await getPhoto()).toMatchObject({ author: 'Author of small.webp' });

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { readFile, stat } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { PHOTO_SIZES } from '@pinecap/contracts/photos';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
@@ -10,10 +10,12 @@ import * as repository from './species.repository.ts';
 import { getReferencePhotoKey } from './species.service.ts';
 
 const IMPORT_CONCURRENCY = 4;
+const MIN_HIGH_RESOLUTION_SIDE = 500;
 const FULL_MAX_SIDE = 1200;
 /** A list row shows 56 points, and a guide page of rows must load on a weak signal. */
 const THUMBNAIL_SIDE = 192;
 const JPEG_QUALITY = 80;
+const PUBLIC_DOMAIN_PATTERN = /^(CC0|public domain)/i;
 
 interface ImportReport {
   importedCount: number;
@@ -24,7 +26,7 @@ interface ImportReport {
 
 type EncodedPhoto = Awaited<ReturnType<typeof encodePhoto>>;
 
-/** Stores the largest readable photo of each species, replacing that species' previous one. */
+/** Stores one photo of each species, replacing that species' previous one. */
 export async function importReferencePhotos(
   dependencies: CoreDependencies,
   manifest: ManifestPhoto[],
@@ -34,7 +36,7 @@ export async function importReferencePhotos(
   const photosBySpecies = groupBySpecies(manifest, report.warnings);
   let completedCount = 0;
   await pLimit(IMPORT_CONCURRENCY).map(photosBySpecies, async ([scientific, candidates]) => {
-    const photo = await encodeLargestPhoto(candidates, report.warnings);
+    const photo = await encodePreferredPhoto(candidates, report.warnings);
     if (photo) {
       const hasChanged = await storePhoto(dependencies, scientific, photo);
       report[hasChanged ? 'importedCount' : 'unchangedCount'] += 1;
@@ -51,7 +53,7 @@ function groupBySpecies(manifest: ManifestPhoto[], warnings: Set<string>) {
     const scientific = getSpeciesCatalog().findSpecies(photo.scientificName)?.scientific;
     if (scientific === undefined) {
       warnings.add(`scientific_name "${photo.scientificName}" is not in the catalog`);
-    } else if (photo.author === '' || photo.license === '') {
+    } else if (!hasRequiredCredit(photo)) {
       warnings.add(`${photo.file}: author and license must not be empty`);
     } else {
       photosBySpecies.set(scientific, [...(photosBySpecies.get(scientific) ?? []), photo]);
@@ -60,11 +62,19 @@ function groupBySpecies(manifest: ManifestPhoto[], warnings: Set<string>) {
   return photosBySpecies;
 }
 
-async function encodeLargestPhoto(candidates: ManifestPhoto[], warnings: Set<string>) {
-  const files = await Promise.all(
-    candidates.map(async (photo) => ({ photo, byteCount: await getByteCount(photo) })),
-  );
-  for (const { photo } of files.sort((left, right) => right.byteCount - left.byteCount)) {
+function hasRequiredCredit({ author, license }: ManifestPhoto): boolean {
+  return PUBLIC_DOMAIN_PATTERN.test(license) || (author !== '' && license !== '');
+}
+
+/** Takes the first readable photo in manifest order, leaving low-resolution ones until last. */
+async function encodePreferredPhoto(candidates: ManifestPhoto[], warnings: Set<string>) {
+  const highResolutionPhotos: ManifestPhoto[] = [];
+  const otherPhotos: ManifestPhoto[] = [];
+  for (const photo of candidates) {
+    if (await isHighResolution(photo)) highResolutionPhotos.push(photo);
+    else otherPhotos.push(photo);
+  }
+  for (const photo of [...highResolutionPhotos, ...otherPhotos]) {
     try {
       return await encodePhoto(photo);
     } catch (error) {
@@ -74,11 +84,13 @@ async function encodeLargestPhoto(candidates: ManifestPhoto[], warnings: Set<str
   return undefined;
 }
 
-function getByteCount({ absolutePath }: ManifestPhoto): Promise<number> {
-  return stat(absolutePath).then(
-    ({ size }) => size,
-    () => 0,
-  );
+async function isHighResolution({ absolutePath }: ManifestPhoto): Promise<boolean> {
+  try {
+    const { width, height } = await sharp(absolutePath).metadata();
+    return Math.max(width, height) >= MIN_HIGH_RESOLUTION_SIDE;
+  } catch {
+    return false;
+  }
 }
 
 async function encodePhoto(photo: ManifestPhoto) {
@@ -93,8 +105,12 @@ async function encodePhoto(photo: ManifestPhoto) {
     .resize(FULL_MAX_SIDE, FULL_MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
     .toBuffer();
   const thumbnail = await image.resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).toBuffer();
-  const credit = { author, license, origin: origin || null };
-  return { id: derivePhotoId(source, { scientificName, credit }), credit, jpegs: { full, thumbnail } };
+  const credit = { author: author || 'unknown author', license, origin: origin || null };
+  return {
+    id: derivePhotoId(source, { scientificName, credit }),
+    credit,
+    jpegs: { full, thumbnail },
+  };
 }
 
 /** The id is a hash in UUID format, so repeating an import invalidates no phone's cache. */
