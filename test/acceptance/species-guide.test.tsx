@@ -19,7 +19,7 @@ async function openSpecies(scientific: string): Promise<void> {
   await openGuide();
   await enterText('Search by name', scientific);
   await screen.findByText('1 species');
-  await pressButton(new RegExp(scientific));
+  fireEvent.press(screen.getByText(scientific));
   await screen.findByText('How to recognise it');
 }
 
@@ -57,7 +57,7 @@ test('a lookalike opens a comparison with the features of both species', async (
   await launchSignedInApp();
   await openSpecies('Kuehneromyces mutabilis');
 
-  await pressButton(/Galerina marginata/);
+  fireEvent.press(screen.getByText('Galerina marginata'));
 
   expect(await screen.findByText('How to tell them apart')).toBeOnTheScreen();
   expect(screen.getByText(/^With a ring, and small dark scales/)).toBeOnTheScreen();

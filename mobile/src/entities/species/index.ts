@@ -7,5 +7,4 @@ export { DangerFlag } from './ui/DangerFlag';
 export { EdibilityNotice } from './ui/EdibilityNotice';
 export { MissingSpeciesState } from './ui/MissingSpeciesState';
 export { SpeciesFigure } from './ui/SpeciesFigure';
-export { SpeciesImage } from './ui/SpeciesImage';
-export { SpeciesRow, SpeciesRow as LookalikeRow } from './ui/SpeciesRow';
+export { SpeciesRow } from './ui/SpeciesRow';

@@ -2,10 +2,10 @@ import type { Edibility } from '@pinecap/contracts/species';
 import { type Catalog, EdibilityNotice, searchSpecies } from '@pinecap/mobile/entities/species';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { spacing } from '@pinecap/mobile/shared/theme';
-import { ContentState, SectionHeader, useBottomInset } from '@pinecap/mobile/shared/ui';
+import { ContentState, Notice, SectionHeader, useBottomInset } from '@pinecap/mobile/shared/ui';
 import { useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { GuideIntroduction } from './GuideIntroduction';
+import { EssentialSpecies } from './EssentialSpecies';
 import { GuideRow } from './GuideRow';
 
 interface SpeciesListProps {
@@ -16,11 +16,20 @@ interface SpeciesListProps {
   onClearFilter: () => void;
 }
 
-export function SpeciesList({ catalog, searchText, edibility, onClearSearch, onClearFilter }: SpeciesListProps) {
+export function SpeciesList({
+  catalog,
+  searchText,
+  edibility,
+  onClearSearch,
+  onClearFilter,
+}: SpeciesListProps) {
   const { t } = useTranslation('species');
   const bottomInset = useBottomInset();
   const listRef = useRef<FlatList>(null);
-  const matches = useMemo(() => searchSpecies(catalog.searchIndex, searchText), [catalog, searchText]);
+  const matches = useMemo(
+    () => searchSpecies(catalog.searchIndex, searchText),
+    [catalog, searchText],
+  );
   const visibleMatches = useMemo(
     () => matches.filter(({ species }) => !edibility || species.edibility === edibility),
     [matches, edibility],
@@ -50,13 +59,22 @@ export function SpeciesList({ catalog, searchText, edibility, onClearSearch, onC
       ListHeaderComponent={
         visibleMatches.length > 0 ? (
           <View style={styles.header}>
-            {edibility && <EdibilityNotice edibility={edibility} />}
-            {!edibility && searchText === '' && <GuideIntroduction catalog={catalog} />}
+            {edibility ? (
+              <EdibilityNotice edibility={edibility} />
+            ) : (
+              <Notice
+                icon="shield-alert-outline"
+                message={`${t('warning')} ${t('guide.unlabelledHint')}`}
+              />
+            )}
+            {!edibility && searchText === '' && <EssentialSpecies catalog={catalog} />}
             <SectionHeader title={t('guide.count', { count: visibleMatches.length })} />
           </View>
         ) : null
       }
-      ListEmptyComponent={<ContentState icon="magnify" title={t('guide.emptyTitle')} {...emptyStateProps} />}
+      ListEmptyComponent={
+        <ContentState icon="magnify" title={t('guide.emptyTitle')} {...emptyStateProps} />
+      }
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,8 +1,14 @@
+import { linkLookalikes } from '@pinecap/contracts/species';
 import { expect, test } from 'vitest';
 import { createSpeciesEntry } from '../../../../../test/support/sample-species';
 import { createSearchIndex, searchSpecies } from './search-species';
 
-const index = createSearchIndex([
+const ENTRIES = [
+  createSpeciesEntry('Amanita crocea', {
+    common: 'Orange grisette',
+    otherCommonNames: ['Saffron amanita'],
+  }),
+  createSpeciesEntry('Leccinellum crocipodium', { common: 'Saffron bolete' }),
   createSpeciesEntry('Lactarius deliciosus', {
     common: 'Saffron milk cap',
     otherCommonNames: ['Níscalo'],
@@ -12,7 +18,11 @@ const index = createSearchIndex([
   createSpeciesEntry('Collybia nuda', { common: 'Wood blewit', synonyms: ['Lepista nuda'] }),
   createSpeciesEntry('Tricholoma terreum', { common: 'Grey knight' }),
   createSpeciesEntry('Cantharellus cibarius', { common: 'Chanterelle' }),
-]);
+];
+const PAIRS = [
+  { first: 'Lactarius deliciosus', second: 'Lactarius deterrimus', difference: 'The stem.' },
+];
+const index = createSearchIndex(linkLookalikes(ENTRIES, PAIRS));
 
 function searchNames(text: string): string[] {
   return searchSpecies(index, text).map(({ species }) => species.common);
@@ -23,6 +33,8 @@ test('lists every species by common name for a blank text', () => {
     'Chanterelle',
     'False saffron milk cap',
     'Grey knight',
+    'Orange grisette',
+    'Saffron bolete',
     'Saffron milk cap',
     'St George’s mushroom',
     'Wood blewit',
@@ -54,6 +66,14 @@ test.each(['saffron milk cap', 'saffron milk-cap', 'saffron milkcap'])(
     expect(searchNames(text)).toEqual(['Saffron milk cap', 'False saffron milk cap']);
   },
 );
+
+test('ranks a well-known species first, and a match on another name after main names', () => {
+  expect(searchNames('saffron').slice(0, 3)).toEqual([
+    'Saffron milk cap',
+    'Saffron bolete',
+    'Orange grisette',
+  ]);
+});
 
 test('reports the synonym that matched', () => {
   expect(searchSpecies(index, 'lepista')).toMatchObject([{ matchedName: 'Lepista nuda' }]);

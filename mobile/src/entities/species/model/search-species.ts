@@ -1,4 +1,4 @@
-import type { SpeciesEntry } from '@pinecap/contracts/species';
+import type { Species } from '@pinecap/contracts/species';
 import { normalizeSearchText } from '@pinecap/mobile/shared/lib';
 
 const MIN_TYPO_WORD_LENGTH = 5;
@@ -10,10 +10,10 @@ interface SearchTerms {
   joinedWords: string;
 }
 
-export type SearchIndex = { species: SpeciesEntry; names: (SearchTerms & { text: string })[] }[];
+export type SearchIndex = { species: Species; names: (SearchTerms & { text: string })[] }[];
 
 export interface SpeciesMatch {
-  species: SpeciesEntry;
+  species: Species;
   /** The synonym or other common name that matched, when neither main name matched as well. */
   matchedName?: string;
 }
@@ -35,7 +35,7 @@ const TYPO_MATCHERS: Matcher[] = [
 ];
 
 /** Builds an index that is sorted by common name. */
-export function createSearchIndex(speciesList: SpeciesEntry[]): SearchIndex {
+export function createSearchIndex(speciesList: Species[]): SearchIndex {
   return [...speciesList]
     .sort((left, right) => (left.common.toLowerCase() < right.common.toLowerCase() ? -1 : 1))
     .map((species) => {
@@ -58,17 +58,23 @@ export function searchSpecies(index: SearchIndex, text: string): SpeciesMatch[] 
 }
 
 function findMatches(index: SearchIndex, query: SearchTerms, matchers: Matcher[]): SpeciesMatch[] {
-  const matches = new Map<SpeciesEntry, SpeciesMatch>();
+  const bestMatches = new Map<Species, SpeciesMatch>();
   for (const isMatch of matchers) {
-    for (const { species, names } of index) {
-      if (matches.has(species)) continue;
+    const matches = index.flatMap(({ species, names }) => {
       const text = names.find((name) => isMatch(name, query))?.text;
-      if (text === undefined) continue;
+      if (text === undefined || bestMatches.has(species)) return [];
       const isMainName = text === species.common || text === species.scientific;
-      matches.set(species, { species, matchedName: isMainName ? undefined : text });
-    }
+      return { species, matchedName: isMainName ? undefined : text };
+    });
+    for (const match of matches.sort(compareMatches)) bestMatches.set(match.species, match);
   }
-  return [...matches.values()];
+  return [...bestMatches.values()];
+}
+
+/** Main names come first, then well-known species, which are those with the most lookalikes. */
+function compareMatches(left: SpeciesMatch, right: SpeciesMatch): number {
+  const nameOrder = Number(Boolean(left.matchedName)) - Number(Boolean(right.matchedName));
+  return nameOrder || right.species.lookalikes.length - left.species.lookalikes.length;
 }
 
 function createSearchTerms(text: string): SearchTerms {

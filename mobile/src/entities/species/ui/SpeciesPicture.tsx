@@ -2,7 +2,7 @@ import type { PhotoSize } from '@pinecap/contracts/photos';
 import { createUseStyles, illustrationColors } from '@pinecap/mobile/shared/theme';
 import { Icon, ServerImage } from '@pinecap/mobile/shared/ui';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { mixColors } from '../drawing/layers';
+import { lightenColor, mixColors } from '../drawing/layers';
 import type { CatalogSpecies } from '../model/catalog';
 import { SpeciesDrawing } from './SpeciesDrawing';
 
@@ -39,8 +39,8 @@ const useStyles = createUseStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    // Lighter than the dark theme's surfaces, so that a black species stays visible.
-    backgroundColor: mixColors(colors.actionSecondary, illustrationColors.mountain, 0.2),
+    // Pale in the dark theme too, since most species are brown or black.
+    backgroundColor: mixColors(lightenColor(illustrationColors.sun, 0.4), colors.background, 0.15),
   },
   photo: { position: 'absolute', width: '100%', height: '100%', backgroundColor: 'transparent' },
 }));

@@ -1,11 +1,12 @@
 import type { Edibility } from '@pinecap/contracts/species';
-import { spacing } from '@pinecap/mobile/shared/theme';
+import { useTranslation } from '@pinecap/mobile/shared/i18n';
+import { radii, spacing } from '@pinecap/mobile/shared/theme';
 import { Text, Touchable, useIsLargeText } from '@pinecap/mobile/shared/ui';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useCatalog } from '../api/species.queries';
 import { DangerFlag } from './DangerFlag';
-import { PhotoCredit } from './PhotoCredit';
-import { SpeciesImage } from './SpeciesImage';
+import { SpeciesPicture } from './SpeciesPicture';
 
 interface SpeciesRowProps {
   species: { scientific: string; common: string; edibility: Edibility };
@@ -27,10 +28,13 @@ export function SpeciesRow({
   onPress,
   style,
 }: SpeciesRowProps) {
+  const { t } = useTranslation('species');
   const isLargeText = useIsLargeText();
+  const catalogSpecies = useCatalog().catalog?.findSpecies(species.scientific);
+  const photo = catalogSpecies?.photo;
   return (
     <Touchable onPress={() => onPress()} style={[isLargeText ? styles.column : styles.row, style]}>
-      <SpeciesImage scientific={species.scientific} size={56} />
+      <SpeciesPicture species={catalogSpecies} photoSize="thumbnail" style={styles.picture} />
       <View style={!isLargeText && styles.texts}>
         <View style={styles.title}>
           <Text variant="label" style={styles.name}>
@@ -47,7 +51,11 @@ export function SpeciesRow({
           </Text>
         )}
         {Boolean(description) && <Text variant="caption">{description}</Text>}
-        <PhotoCredit scientific={species.scientific} />
+        {photo && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {t('photo.credit', { author: photo.author, license: photo.license })}
+          </Text>
+        )}
       </View>
       {trailing}
     </Touchable>
@@ -57,6 +65,7 @@ export function SpeciesRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   column: { gap: spacing.xs },
+  picture: { width: 56, height: 56, borderRadius: radii.small },
   texts: { flex: 1, justifyContent: 'center' },
   title: {
     flexDirection: 'row',

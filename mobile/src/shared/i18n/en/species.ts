@@ -65,6 +65,7 @@ export const species = {
     title: 'Compare',
     difference: 'How to tell them apart',
     unlistedPair: 'Check every feature below on your mushroom, including the base of its stem.',
-    doubt: 'No single feature is proof. If you are unsure, leave it.',
+    doubt:
+      'Rings fall off, sacs stay buried and colours fade, so no single feature is proof. If you are unsure, leave it.',
   },
 } as const;

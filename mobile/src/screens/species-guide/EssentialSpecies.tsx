@@ -1,6 +1,6 @@
 import type { Catalog } from '@pinecap/mobile/entities/species';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
-import { Notice, SectionHeader } from '@pinecap/mobile/shared/ui';
+import { SectionHeader } from '@pinecap/mobile/shared/ui';
 import { GuideRow } from './GuideRow';
 
 /** The deadly species that foragers most often mistake for food. */
@@ -12,11 +12,10 @@ const ESSENTIAL_SPECIES = [
   'Gyromitra esculenta',
 ];
 
-export function GuideIntroduction({ catalog }: { catalog: Catalog }) {
+export function EssentialSpecies({ catalog }: { catalog: Catalog }) {
   const { t } = useTranslation('species');
   return (
     <>
-      <Notice icon="shield-alert-outline" message={`${t('warning')} ${t('guide.unlabelledHint')}`} />
       <SectionHeader title={t('guide.learnFirst')} />
       {ESSENTIAL_SPECIES.map(catalog.findSpecies).map(
         (species) => species && <GuideRow key={species.scientific} species={species} />,
