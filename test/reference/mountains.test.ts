@@ -11,7 +11,7 @@ const GENERIC_WORD_PATTERN = /\b(mount|mountain|monte|mont|pico|peak|volcan|cerr
 /** A namesake farther away than this is another mountain. */
 const MAX_MATCH_METERS = 300_000;
 const MAX_ERROR_METERS = 3000;
-/** Open Peaks rounds these to whole arc-minutes and is 3 to 14 km off. */
+/** Open Peaks gives these in whole arc-minutes, 3 to 14 km from our positions. */
 const IMPRECISE_REFERENCE_NAMES = ['Vihren', 'Uluru', 'Mount Erebus'];
 
 interface OpenPeak {

@@ -3,6 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import type { Tinypool } from 'tinypool';
 import type { CoreDependencies } from '../../../core-dependencies.ts';
 import { runWithAdvisoryLock } from '../../../database/advisory-lock.ts';
+import { OperatorError } from '../../../lib/operator-error.ts';
 import { createProcessPool } from '../../../lib/process-pool.ts';
 import { isBundleLoaded, replaceBundledPlaces, TOWNS_SOURCE } from '../place-sources.repository.ts';
 import { getTownsPath, MOUNTAINS_PATH } from './bundled-files.ts';
@@ -58,6 +59,11 @@ export class GazetteerLoader {
     const { databaseUrl, logLevel } = settings;
     try {
       await this.processPool.run({ bundle, databaseUrl, logLevel } satisfies LoadTownsTask);
+    } catch (cause) {
+      throw new OperatorError(
+        `The towns were not loaded (${(cause as Error).message}). The next start loads them again.`,
+        { cause },
+      );
     } finally {
       await this.stopLoading();
     }
