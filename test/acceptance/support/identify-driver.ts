@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { Quota } from '@pinecap/contracts/analyses';
 import { screen } from '@testing-library/react-native';
-import type { AxiosInstance } from 'axios';
 import type { FakeServices } from '../../../dev/fakes/app';
 import { launchSignedInApp, openTab, pressButton } from './app-driver';
 
@@ -28,6 +27,6 @@ export function findHeading(name: string) {
   return screen.findByRole('heading', { name });
 }
 
-export async function getRemainingQuota(user: { api: AxiosInstance }): Promise<number> {
+export async function getRemainingQuota(user: Pick<FakeServices, 'api'>): Promise<number> {
   return (await user.api.get<Quota>('/analyses/quota')).data.remaining;
 }
