@@ -1,7 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
+import http from 'node:http';
 import { clearInterval, clearTimeout, setInterval, setTimeout } from 'node:timers';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import axios from 'axios';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
@@ -14,6 +16,9 @@ jest.mock(
 );
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+// A kept-alive socket can close unnoticed while Jest blocks the event loop to load modules.
+axios.defaults.httpAgent = new http.Agent({ keepAlive: false });
 
 configure({ asyncUtilTimeout: 30_000 });
 
