@@ -9,11 +9,10 @@ const LINK_PREFIX = 'pinecap://friends/';
 const LINK_PATTERN = new RegExp(`${LINK_PREFIX}([a-z0-9-]+)`, 'i');
 const CODE_PATTERN = new RegExp(`^[A-Z0-9]{${FRIEND_CODE_LENGTH}}$`);
 const HALF_CODE = `[${CODE_ALPHABET}]{${FRIEND_CODE_LENGTH / 2}}`;
-/** In a sentence, a code is in upper case or contains a digit, so that no word is taken for one. */
-const EMBEDDED_CODE_PATTERN = new RegExp(
-  `\\b(${HALF_CODE}[ -]?${HALF_CODE}|(?=[a-z-]*\\d)${`${HALF_CODE}-?${HALF_CODE}`.toLowerCase()})\\b`,
-  'g',
-);
+const UPPER_CASE_CODE = `${HALF_CODE}[ -]?${HALF_CODE}`;
+/** Requires a digit, so that no word of a sentence is taken for a code. */
+const LOWER_CASE_CODE = `(?=[a-z-]*\\d)${HALF_CODE}-?${HALF_CODE}`.toLowerCase();
+const EMBEDDED_CODE_PATTERN = new RegExp(`\\b(${UPPER_CASE_CODE}|${LOWER_CASE_CODE})\\b`, 'g');
 /** White space, dashes, and the invisible marks that messaging apps add to copied text. */
 const SEPARATOR_PATTERN = /[\s\u00AD\u200B-\u2015\u202A-\u202E\u2060-\u2069\u2212-]/g;
 /** Letters that no code contains, with the code character that each resembles. */

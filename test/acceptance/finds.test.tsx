@@ -19,6 +19,7 @@ import {
   saveSpot,
   waitUntilTextIsHidden,
 } from './support/community';
+import { chooseLibraryPhoto, launchOnIdentify } from './support/identify-driver';
 
 async function selectOption(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('radio', { name }));
@@ -77,6 +78,19 @@ test('a library photo is not posted until the user chooses its location', async 
   await pressButton('Post find');
 
   expect(await screen.findByText('Choose where you found it.')).toBeVisible();
+});
+
+test('Post as find fills in the photo and species of the analysis', async () => {
+  const { phone, user } = await launchOnIdentify();
+  await chooseLibraryPhoto(phone, 'edible');
+  await pressButton('Post as find');
+  await selectOption('On the map');
+  await pressButton(/^Use this/);
+
+  await pressButton('Post find');
+
+  await screen.findByRole('button', { name: 'Post as find' });
+  expect(await listItems(user, '/finds/mine')).toMatchObject([{ species: 'Saffron milk cap' }]);
 });
 
 test('sharing a find at a private spot shows a warning', async () => {

@@ -92,7 +92,7 @@ test('a user posts a library photo', async ({ page }) => {
 
 test('a developer switches to a test login and back', async ({ page }) => {
   await openApp(page, await createAccount(page, 'Laia'));
-  await page.goto('/?link=pinecap://friends/V5JA7KD3');
+  await page.goto(`${page.url()}&link=pinecap://friends/V5JA7KD3`);
   await expect(page.getByText('Add Pere as a friend?')).toBeVisible();
   await checkScreen(page, 'friends-invitation');
   await pressButton(page, 'Not now');

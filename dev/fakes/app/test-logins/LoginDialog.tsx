@@ -57,6 +57,8 @@ const useStyles = createUseStyles((colors) => ({
     width: '100%',
     maxWidth: 400,
     maxHeight: '88%',
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.card,
     backgroundColor: colors.background,
   },

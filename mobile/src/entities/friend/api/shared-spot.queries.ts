@@ -10,6 +10,9 @@ const FRIEND_SPOTS_KEY = [...ROOT_KEY, 'friends'];
 const WALL_KEY = [...ROOT_KEY, 'wall'];
 const ITEM_KEY = [...ROOT_KEY, 'item'];
 
+/** The friends list reveals a change of count sooner. This interval also catches an edit. */
+const FRIEND_SPOTS_POLL_INTERVAL_MS = 10 * 60_000;
+
 const NO_SPOTS: SharedSpot[] = [];
 
 export function useFriendSpotsQuery() {
@@ -18,6 +21,7 @@ export function useFriendSpotsQuery() {
     ...persistedQueryOptions,
     queryKey: FRIEND_SPOTS_KEY,
     queryFn: ({ signal }) => fetchAllPages<SharedSpot>(api, '/friends/spots', signal),
+    refetchInterval: FRIEND_SPOTS_POLL_INTERVAL_MS,
   });
 }
 

@@ -5,8 +5,8 @@ export const friends = {
   friendCount_other: '{{count}} friends',
   spotCount_one: '{{count}} shared spot',
   spotCount_other: '{{count}} shared spots',
-  findCount_one: '{{count}} find',
-  findCount_other: '{{count}} finds',
+  findCount_one: '{{count}}\u00a0find',
+  findCount_other: '{{count}}\u00a0finds',
   code: {
     title: 'My code',
     hint: 'Anyone with this code can become your friend.',
