@@ -89,7 +89,7 @@ export const lookalikePairSchema = z.strictObject({
 });
 export type LookalikePair = z.infer<typeof lookalikePairSchema>;
 
-export const lookalikeSchema = z.object({
+const lookalikeSchema = z.object({
   scientific: z.string(),
   common: z.string(),
   edibility: edibilitySchema,

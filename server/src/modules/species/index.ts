@@ -5,7 +5,7 @@ import { registerSpeciesRoutes } from './species.routes.ts';
 import { SpeciesService } from './species.service.ts';
 
 export { importReferencePhotos } from './import-reference-photos.ts';
-export { getSpeciesCatalog, type SpeciesCatalog } from './species-catalog.ts';
+export { getSpeciesCatalog } from './species-catalog.ts';
 
 export function createSpeciesModule(dependencies: CoreDependencies): ServerModule {
   const species = new SpeciesService(dependencies, getSpeciesCatalog());
