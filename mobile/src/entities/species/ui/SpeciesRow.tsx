@@ -2,7 +2,6 @@ import type { Edibility } from '@pinecap/contracts/species';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { radii, spacing } from '@pinecap/mobile/shared/theme';
 import { Text, Touchable, useIsLargeText } from '@pinecap/mobile/shared/ui';
-import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCatalog } from '../api/species.queries';
 import { DangerFlag } from './DangerFlag';
@@ -14,20 +13,12 @@ interface SpeciesRowProps {
   warning?: string;
   /** Shown under the names, for example how to tell the species from another. */
   description?: string | null;
-  trailing?: ReactNode;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A species' picture, names and danger flag. It has no background, so that it fits any card. */
-export function SpeciesRow({
-  species,
-  warning,
-  description,
-  trailing,
-  onPress,
-  style,
-}: SpeciesRowProps) {
+export function SpeciesRow({ species, warning, description, onPress, style }: SpeciesRowProps) {
   const { t } = useTranslation('species');
   const isLargeText = useIsLargeText();
   const catalogSpecies = useCatalog().catalog?.findSpecies(species.scientific);
@@ -57,7 +48,6 @@ export function SpeciesRow({
           </Text>
         )}
       </View>
-      {trailing}
     </Touchable>
   );
 }
