@@ -106,7 +106,8 @@ describe('names', () => {
     const { phone } = await openSearch();
     await enterText(FIELD_LABEL, 'pic');
 
-    await pressButton(/Mountain · 2,740\sm · [\d,.]+\skm\s?Canillo, Andorra/);
+    await screen.findByText('Canillo, Andorra');
+    await pressButton(/Mountain · 2,740\sm · [\d,.]+\skm\saway/);
 
     const expectedCamera = { center: { lat: 42.586, lon: 1.567 }, zoom: 13.5 };
     await waitFor(() => expect(phone.map.camera).toMatchObject(expectedCamera));

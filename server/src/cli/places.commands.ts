@@ -1,4 +1,6 @@
+import { existsSync } from 'node:fs';
 import type { Command } from 'commander';
+import { OperatorError } from '../lib/operator-error.ts';
 import { runWithDependencies } from './run-command.ts';
 
 const GEONAMES_DUMP_URL = 'https://download.geonames.org/export/dump';
@@ -14,6 +16,10 @@ export function registerPlacesCommands(program: Command): void {
 }
 
 async function importPlaces(dumps: string[], { baseUrl }: { baseUrl: string }): Promise<void> {
+  const unknownDump = dumps.find((dump) => !COUNTRY_CODE_PATTERN.test(dump) && !existsSync(dump));
+  if (unknownDump !== undefined) {
+    throw new OperatorError(`${unknownDump} is neither a two-letter country code nor a file.`);
+  }
   const { importGeonamesCountry, importGeonamesFile } =
     await import('../modules/places/geonames/import-dump.ts');
   await runWithDependencies(async ({ database }) => {

@@ -55,12 +55,13 @@ export function ResultRow({
     case 'place': {
       const { name, kind, elevationMeters } = result.place;
       const elevation = elevationMeters === null ? undefined : formatElevation(elevationMeters);
+      const details = [t(`kinds.${kind}`), elevation, t('distanceAway', { distance })];
       const area = formatArea(result.place);
       return (
         <Row
           icon={ICON_BY_KIND[kind]}
           title={name}
-          subtitle={joinDetails([t(`kinds.${kind}`), elevation, distance])}
+          subtitle={joinDetails(details.map(preventLineBreaks))}
           onPress={selectResult}
         >
           {area !== '' && (
@@ -76,6 +77,10 @@ export function ResultRow({
 
 function formatArea({ region, country }: Place): string {
   return [...new Set([region, country])].filter(Boolean).join(', ');
+}
+
+function preventLineBreaks(text: string | undefined): string | undefined {
+  return text?.replace(/ /g, '\u00a0');
 }
 
 function joinDetails(details: (string | undefined)[]): string {

@@ -46,6 +46,7 @@ export const search = {
       message: 'Enter the latitude, then the longitude, like 42.1, -3.5.',
     },
   },
+  distanceAway: '{{distance}} away',
   sharedBy: 'From {{name}}',
   clearRecent: {
     action: 'Clear all',
