@@ -29,7 +29,7 @@ export function createDeviceServices(apiUrl: string | undefined): AppServices {
     map: createMapService(),
     notifications: createNotificationService(),
     photos: createPhotoService(),
-    network: createNetworkMonitor(api.getUri({ url: '/ping' })),
+    network: createNetworkMonitor(api),
     secureStorage,
     storage: AsyncStorage,
     system,

@@ -11,3 +11,4 @@ export {
   persistedQueryOptions,
   useIsOnline,
 } from './query-client';
+export { watchReachability } from './reachability';

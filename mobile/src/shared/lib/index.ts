@@ -1,3 +1,4 @@
+export { subscribeToAppFocus, useIsAppActive } from './app-focus';
 export { normalizeSearchText } from './search-text';
 export { useLoadedValue } from './use-loaded-value';
 export { useRequiredContext } from './use-required-context';

@@ -27,7 +27,8 @@ export interface PhotoService {
   readPhoto(photo: StoredPhoto): Promise<ArrayBuffer>;
   /** Does nothing when the photo does not exist. */
   deletePhoto(photo: StoredPhoto): Promise<void>;
-  deleteAllPhotos(): Promise<void>;
+  /** Deletes the stored photos and every cached file that can hold private data. */
+  deleteAllFiles(): Promise<void>;
 }
 
 interface ImageSize {

@@ -13,6 +13,8 @@ export async function loadVideoMedia(
 ): Promise<Pick<LoadedAd, 'Media' | 'release'>> {
   const player = createVideoPlayer({ uri, useCaching: true });
   player.muted = true;
+  // By default, iOS stops the user's music even for a muted player.
+  player.audioMixingMode = 'auto';
   player.timeUpdateEventInterval = PROGRESS_INTERVAL_SECONDS;
   try {
     await waitUntilReady(player, signal);

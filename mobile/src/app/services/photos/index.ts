@@ -4,6 +4,15 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { encodeJpeg } from './encode-jpeg';
 
+/** They hold original photos, imported and exported files, and the tiles around spots. */
+const PRIVATE_CACHE_DIRECTORY_NAMES = [
+  'Camera',
+  'ImagePicker',
+  'DocumentPicker',
+  'shared-files',
+  'tiles',
+];
+
 /** iOS moves the app's directory on an update, so the path is resolved on each use. */
 function getPhotoDirectory(): Directory {
   return new Directory(Paths.document, 'photos');
@@ -43,6 +52,10 @@ export function createPhotoService(): PhotoService {
     getPhotoUri: async (photo) => getPhotoFile(photo).uri,
     readPhoto: (photo) => getPhotoFile(photo).arrayBuffer(),
     deletePhoto: async (photo) => deleteIfExists(getPhotoFile(photo)),
-    deleteAllPhotos: async () => deleteIfExists(getPhotoDirectory()),
+    async deleteAllFiles() {
+      deleteIfExists(getPhotoDirectory());
+      for (const name of PRIVATE_CACHE_DIRECTORY_NAMES)
+        deleteIfExists(new Directory(Paths.cache, name));
+    },
   };
 }

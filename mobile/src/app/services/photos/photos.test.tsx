@@ -137,12 +137,12 @@ test('deletePhoto is idempotent', async () => {
   expect(mockFiles.size).toBe(0);
 });
 
-test('deleteAllPhotos leaves no file', async () => {
+test('deleteAllFiles leaves no file', async () => {
   const photos = createPhotoService();
   await photos.storePhoto(HEIC_URI);
   await photos.storePhoto(HEIC_URI);
 
-  await photos.deleteAllPhotos();
+  await photos.deleteAllFiles();
 
   expect(mockFiles.size).toBe(0);
 });

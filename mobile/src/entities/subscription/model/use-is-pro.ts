@@ -1,10 +1,6 @@
 import type { Account } from '@pinecap/contracts/accounts';
-import { focusManager } from '@tanstack/react-query';
+import { subscribeToAppFocus } from '@pinecap/mobile/shared/lib';
 import { useSyncExternalStore } from 'react';
-
-function subscribeToFocus(listener: () => void): () => void {
-  return focusManager.subscribe(listener);
-}
 
 /**
  * Compares `proUntil` with the phone's clock on each render and return to the app, so a cached
@@ -12,7 +8,7 @@ function subscribeToFocus(listener: () => void): () => void {
  */
 export function useIsPro({ proUntil }: Pick<Account, 'proUntil'>): boolean {
   return useSyncExternalStore(
-    subscribeToFocus,
+    subscribeToAppFocus,
     () => proUntil !== null && Date.parse(proUntil) > Date.now(),
   );
 }

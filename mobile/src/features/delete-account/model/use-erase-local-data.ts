@@ -13,7 +13,7 @@ export function useEraseLocalData() {
     // Signing out unmounts everything that could write to the storage again.
     await signOut();
     queryClient.clear();
-    await Promise.all([photos.deleteAllPhotos(), Image.clearDiskCache(), Image.clearMemoryCache()]);
+    await Promise.all([photos.deleteAllFiles(), Image.clearDiskCache(), Image.clearMemoryCache()]);
     await storage.removeAll();
   };
 }

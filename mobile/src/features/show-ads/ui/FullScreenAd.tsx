@@ -1,11 +1,12 @@
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { createUseStyles, radii, spacing } from '@pinecap/mobile/shared/theme';
 import { Button, IconButton, Tag, Text, useBackButton } from '@pinecap/mobile/shared/ui';
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AdPresentation } from '../model/full-screen-ad';
-import { useIsAppActive } from '../model/use-is-app-active';
+import { useIsAppActive } from '@pinecap/mobile/shared/lib';
 import { useShownAd } from '../model/use-shown-ad';
 import { ReportAdSheet } from './ReportAdSheet';
 
@@ -24,6 +25,7 @@ export function FullScreenAd({ ad, finish }: AdPresentation) {
 
   return (
     <>
+      <StatusBar style="auto" />
       <View
         role="dialog"
         aria-modal={!isReporting}

@@ -7,7 +7,8 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { createUseStyles, radii, spacing } from '@pinecap/mobile/shared/theme';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../layout/use-back-button';
@@ -32,8 +33,11 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const navigation = useContext(NavigationContext);
 
   useBackButton(onClose);
+  // The portal is above the navigator, so the sheet would cover a screen that opens meanwhile.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();

@@ -3,10 +3,11 @@ import {
   radii,
   sizes,
   spacing,
+  TextScaleContext,
   textVariants,
   useColors,
 } from '@pinecap/mobile/shared/theme';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useContext, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -36,6 +37,7 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const fontSize = textVariants.body.fontSize * useContext(TextScaleContext);
   const message = error ?? hint;
   return (
     <View style={styles.field}>
@@ -57,7 +59,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, { fontSize }, inputProps.multiline && styles.multiline]}
           {...inputProps}
         />
         {trailing}
@@ -97,7 +99,6 @@ const useStyles = createUseStyles((colors) => ({
     alignSelf: 'stretch',
     paddingVertical: spacing.md,
     fontFamily: textVariants.body.fontFamily,
-    fontSize: textVariants.body.fontSize,
     color: colors.textPrimary,
     outlineStyle: 'solid',
     outlineWidth: 0,

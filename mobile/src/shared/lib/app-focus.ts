@@ -1,10 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-function subscribeToFocus(listener: () => void): () => void {
+export function subscribeToAppFocus(listener: () => void): () => void {
   return focusManager.subscribe(listener);
 }
 
 export function useIsAppActive(): boolean {
-  return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+  return useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
 }
