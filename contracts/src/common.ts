@@ -20,7 +20,7 @@ export const pointSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema 
 export type Point = z.infer<typeof pointSchema>;
 
 /** Parses a query parameter as a number. Unlike `z.coerce`, it does not read '' as 0. */
-export function createQueryNumberSchema(schema: z.ZodNumber) {
+function createQueryNumberSchema(schema: z.ZodNumber) {
   return z.string().trim().min(1).transform(Number).pipe(schema);
 }
 
@@ -44,6 +44,14 @@ export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+/** The query of a list that is ranked by distance when it has a point. */
+export const pageNearPointQuerySchema = pageQuerySchema
+  .extend(pointQuerySchema.partial().shape)
+  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
+    path: ['lat'],
+    error: 'must be sent together with lon',
+  });
 
 export interface Page<Item> {
   items: Item[];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CODE_ALPHABET, FRIEND_CODE_LENGTH } from './accounts.ts';
-import { idSchema, pageQuerySchema, pointQuerySchema, timestampSchema } from './common.ts';
+import { idSchema, pageNearPointQuerySchema, timestampSchema } from './common.ts';
 
 export const MAX_FRIEND_COUNT = 1000;
 const MAX_INVITATION_LENGTH = 1000;
@@ -92,10 +92,5 @@ export const sharedSpotSchema = z.object({
 });
 export type SharedSpot = z.infer<typeof sharedSpotSchema>;
 
-export const wallQuerySchema = pageQuerySchema
-  .extend(pointQuerySchema.partial().shape)
-  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
-    path: ['lat'],
-    error: 'must be sent together with lon',
-  });
+export const wallQuerySchema = pageNearPointQuerySchema;
 export type WallQuery = z.infer<typeof wallQuerySchema>;

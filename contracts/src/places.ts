@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPageSchema, pageQuerySchema, pointQuerySchema, pointSchema } from './common.ts';
+import { createPageSchema, pageNearPointQuerySchema, pointSchema } from './common.ts';
 
 export const MAX_PLACE_QUERY_LENGTH = 200;
 
@@ -30,13 +30,7 @@ export type Place = z.infer<typeof placeSchema>;
 
 export const placePageSchema = createPageSchema(placeSchema);
 
-export const placesQuerySchema = pageQuerySchema
-  .extend({
-    query: z.string().max(MAX_PLACE_QUERY_LENGTH),
-    ...pointQuerySchema.partial().shape,
-  })
-  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
-    path: ['lat'],
-    error: 'lat and lon must be given together',
-  });
+export const placesQuerySchema = pageNearPointQuerySchema.safeExtend({
+  query: z.string().max(MAX_PLACE_QUERY_LENGTH),
+});
 export type PlacesQuery = z.infer<typeof placesQuerySchema>;

@@ -39,9 +39,14 @@ try {
   registerTestLoginRoutes(server.api, core);
   registerPreviewMapRoutes(server.api);
 
-  await startServer(server, core.settings);
-  await seedTestLogins(core);
-  await seedTerrain(core);
+  // Seeding is part of preparing the API, so it does not wait for the encoder download.
+  async function prepareApi() {
+    await seedTestLogins(core);
+    await server.prepareApi();
+    await seedTerrain(core);
+  }
+
+  await startServer({ ...server, prepareApi }, core.settings);
   server.markReady();
   console.log(`Pinecap server is ready on port ${core.settings.port}`);
 } catch (error) {

@@ -8,6 +8,8 @@ import { createModules, type ServerDependencies } from './modules/index.ts';
 
 export type { ServerDependencies };
 
+const IDLE_CHECK_INTERVAL_MS = 100;
+
 export interface Server {
   api: Api;
   /** Loads what the routes need. */
@@ -53,9 +55,15 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     runDueJobs: () => runOnce(runnerOptions),
     async close() {
       isReady = false;
-      await Promise.all([api.close(), runner?.stop()]);
+      await Promise.all([drainApi(api), runner?.stop()]);
       await Promise.all(modules.map(async (module) => module.close?.()));
       await dependencies.pool.end();
     },
   };
+}
+
+/** Fastify keeps the connection of a request in progress alive after its response. */
+async function drainApi(api: Api): Promise<void> {
+  const timer = setInterval(() => api.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  await api.close().finally(() => clearInterval(timer));
 }

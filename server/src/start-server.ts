@@ -7,6 +7,10 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 /** Starts the parts that `settings.role` names, and drains them on SIGTERM or SIGINT. */
 export async function startServer(server: Server, settings: Settings): Promise<void> {
   closeOnSignal(server);
+  // graphile-worker does not await the query that ends a job, and a cut connection rejects it.
+  process.on('unhandledRejection', (error) =>
+    server.api.log.error({ err: error }, 'unhandled rejection'),
+  );
   await Promise.all([
     settings.role === 'worker' ? undefined : startApi(server, settings),
     settings.role === 'api' ? undefined : server.startWorker(),

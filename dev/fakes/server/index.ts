@@ -11,5 +11,3 @@ export function createServerFakes() {
     purchaseVerifier: new FakePurchaseVerifier(),
   };
 }
-
-export type ServerFakes = ReturnType<typeof createServerFakes>;

@@ -3,9 +3,6 @@ import type { Database } from './connection.ts';
 
 interface JobOptions {
   maxAttempts?: number;
-  /** A pending job with the same key is replaced. */
-  jobKey?: string;
-  runAt?: Date;
   /** Jobs with a lower number run first. */
   priority?: number;
 }
@@ -22,8 +19,6 @@ export async function enqueueJob(
       ${taskName},
       ${JSON.stringify(payload)}::json,
       max_attempts => ${options.maxAttempts ?? null},
-      job_key => ${options.jobKey ?? null},
-      run_at => ${options.runAt ?? null},
       priority => ${options.priority ?? null}
     )
   `.execute(database);

@@ -35,7 +35,7 @@ export async function createApi(
   api.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'route not found');
   });
-  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  registerBodyParsers(api);
 
   api.decorateRequest('accountId', '');
   api.addHook('onRequest', (_request, reply, done) => {
@@ -52,4 +52,15 @@ export async function createApi(
 
   await registerOpenApi(api);
   return api;
+}
+
+function registerBodyParsers(api: Api): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  // Some clients send a JSON content type on requests that have no body.
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
+  );
+  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
 }

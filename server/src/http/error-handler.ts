@@ -4,6 +4,7 @@ import { ApiError } from '../lib/api-error.ts';
 import { isPhotoRoute } from './photo-body.ts';
 
 const MAX_REPORTED_ISSUES = 5;
+const FOREIGN_KEY_VIOLATION = '23503';
 
 export function handleError(
   error: FastifyError | ApiError,
@@ -43,6 +44,8 @@ function convertError(error: FastifyError, request: FastifyRequest): ApiError {
       `body must be at most ${request.routeOptions.bodyLimit} bytes`,
     );
   }
+  if (error.code === FOREIGN_KEY_VIOLATION)
+    return new ApiError('not_found', 'a referenced resource was deleted during the request');
   if (error.statusCode && error.statusCode < 500)
     return new ApiError('validation_failed', error.message);
   return new ApiError('internal_error', `request ${request.id} failed on the server`);

@@ -8,7 +8,6 @@ interface ProcessPoolOptions {
   modulePath: string;
   minProcessCount: number;
   maxProcessCount: number;
-  maxQueueLength?: number;
 }
 
 const IDLE_TIMEOUT_MS = 10 * 60_000;
@@ -23,7 +22,7 @@ export function createProcessPool(options: ProcessPoolOptions): Tinypool {
     execArgv: extension === '.ts' ? ['--import', 'tsx'] : process.execArgv,
     minThreads: options.minProcessCount,
     maxThreads: options.maxProcessCount,
-    maxQueue: options.maxQueueLength ?? Infinity,
+    env: process.env as Record<string, string>,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
 }

@@ -17,8 +17,9 @@ export class Oracle {
   private readonly friendships = new Set<string>();
   private readonly removals = new Set<string>();
   private readonly blocks = new Set<string>();
-  /** A user cannot save a spot under an id that they have deleted. */
+  /** A user cannot save a spot or a find under an id that they have deleted. */
   private readonly spotTombstones = new Set<string>();
+  private readonly findTombstones = new Set<string>();
   private readonly contents = {
     find: new Map<number, Content>(),
     spot: new Map<number, Content>(),
@@ -57,6 +58,7 @@ export class Oracle {
         return;
       case 'saveFind':
         if (!operation.usesOwnPhoto) return;
+        if (this.findTombstones.has(getPairKey(user, operation.contentIndex))) return;
         return this.saveContent('find', {
           index: operation.contentIndex,
           owner: user,
@@ -105,7 +107,9 @@ export class Oracle {
 
   private deleteContent(user: number, contentType: ContentType, index: number): void {
     if (contentType === 'spot') this.spotTombstones.add(getPairKey(user, index));
-    if (this.isOwner(user, contentType, index)) this.contents[contentType].delete(index);
+    if (!this.isOwner(user, contentType, index)) return;
+    if (contentType === 'find') this.findTombstones.add(getPairKey(user, index));
+    this.contents[contentType].delete(index);
   }
 
   private saveContent(contentType: ContentType, content: Omit<Content, 'reporters'>): void {

@@ -24,7 +24,7 @@ export function createBrowserPhotoService(): PhotoService {
     async deletePhoto({ fileName }) {
       await (await caches.open(CACHE_NAME)).delete(fileName);
     },
-    async deleteAllPhotos() {
+    async deleteAllFiles() {
       await caches.delete(CACHE_NAME);
     },
   };

@@ -49,7 +49,7 @@ export class FakePhotoService implements PhotoService {
     this.uriByFileName.delete(fileName);
   }
 
-  async deleteAllPhotos() {
+  async deleteAllFiles() {
     this.uriByFileName.clear();
   }
 }

@@ -19,6 +19,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index finds_photo_index on finds (photo_id);
     create index finds_latest_index on finds (created_at desc, id desc);
 
+    -- A tombstone stops a delayed request from restoring a deleted find.
+    create table find_tombstones (
+      owner_id uuid not null references accounts on delete cascade,
+      find_id uuid not null,
+      primary key (owner_id, find_id)
+    );
+
     -- GiST splits a page on a later column only when the earlier ones are equal. Rounding the
     -- position to 0.1 degrees therefore orders each cell by time, which keeps deep pages fast.
     create function get_grid_index(degrees double precision) returns smallint

@@ -12,6 +12,7 @@ export interface FindsTables {
     visibility: Visibility;
     createdAt: Date;
   };
+  findTombstones: { ownerId: string; findId: string };
   reports: {
     reporterId: string;
     findId: string | null;

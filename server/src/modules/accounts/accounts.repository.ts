@@ -1,4 +1,4 @@
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 import type { Pool } from 'pg';
 import type { Database } from '../../database/connection.ts';
 import type { AccountsTables } from '../../database/tables/accounts.tables.ts';
@@ -52,6 +52,19 @@ export function updateAccount(
     .executeTakeFirst();
 }
 
-export async function deleteAccount(database: Database, accountId: string): Promise<void> {
-  await database.deleteFrom('accounts').where('id', '=', accountId).execute();
+/** Serializes changes between accounts, in id order to avoid a deadlock. Returns those that exist. */
+export function lockAccounts(transaction: Database, accountIds: string[]) {
+  return transaction
+    .selectFrom('accounts')
+    .select('id')
+    .where('id', 'in', accountIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export async function deleteAccount(transaction: Database, accountId: string): Promise<void> {
+  // The cascades of two friends would lock their friendship rows in opposite orders.
+  await sql`select pg_advisory_xact_lock(hashtext('account deletion'))`.execute(transaction);
+  await transaction.deleteFrom('accounts').where('id', '=', accountId).execute();
 }

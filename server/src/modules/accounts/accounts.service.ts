@@ -21,6 +21,13 @@ const ACCOUNT_CREATION_LIMIT: RateLimitRule = {
   windowSeconds: 3600,
 };
 
+/** Luxon caches a formatter for each spelling of a zone, so changes must be bounded. */
+const TIME_ZONE_CHANGE_LIMIT: RateLimitRule = {
+  name: 'time zone change',
+  maxCount: 20,
+  windowSeconds: 24 * 3600,
+};
+
 export class AccountsService {
   constructor(private readonly dependencies: CoreDependencies) {}
 
@@ -56,6 +63,8 @@ export class AccountsService {
 
   async updateAccount(accountId: string, changes: UpdateAccountRequest): Promise<Account> {
     validateTimeZone(changes.timeZone);
+    if (changes.timeZone)
+      await this.dependencies.rateLimiter.consume(TIME_ZONE_CHANGE_LIMIT, accountId);
     const row = await this.dependencies.database.transaction().execute(async (transaction) => {
       const current = requireFound(await repository.lockAccount(transaction, accountId), 'account');
       const { name, timeZone, alertsOn, lastLat, lastLon } = { ...current, ...changes };

@@ -3,7 +3,7 @@ import type { ServerModule } from '../../server-module.ts';
 import { registerAccountsRoutes } from './accounts.routes.ts';
 import { AccountsService } from './accounts.service.ts';
 
-export { lockAccount } from './accounts.repository.ts';
+export { lockAccount, lockAccounts } from './accounts.repository.ts';
 export { AccountsService };
 
 export function createAccountsModule(dependencies: CoreDependencies): ServerModule {

@@ -11,7 +11,7 @@ export interface Recipient extends Point {
 }
 
 /** Runs `action` unless another process is running the job. A crash releases the lock. */
-export async function runIfJobIsIdle(pool: Pool, action: () => Promise<void>): Promise<void> {
+export async function runIfLockAcquired(pool: Pool, action: () => Promise<void>): Promise<void> {
   const client = await pool.connect();
   try {
     const { rows } = await client.query<{ isLocked: boolean }>(

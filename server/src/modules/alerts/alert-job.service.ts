@@ -30,7 +30,7 @@ export class AlertJob {
    */
   async sendDueAlerts(signal?: AbortSignal): Promise<void> {
     const { database, pool, getTime } = this.dependencies;
-    await repository.runIfJobIsIdle(pool, async () => {
+    await repository.runIfLockAcquired(pool, async () => {
       for (const { timeZone, lastRunAt } of await repository.listTimeZones(database)) {
         const window = getSendWindow(getTime(), timeZone);
         const isComplete = lastRunAt?.getTime() === window.scheduledAt.getTime();

@@ -54,11 +54,32 @@ export function upsertFind(database: Database, values: FindsTables['finds']) {
     .executeTakeFirst();
 }
 
-export function deleteOwnFind(database: Database, ownerId: string, findId: string) {
+/** Without `ownerId`, it deletes the find of any account. Returns undefined when none matches. */
+export function replaceFindWithTombstone(database: Database, findId: string, ownerId?: string) {
   return database
-    .deleteFrom('finds')
-    .where('id', '=', findId)
-    .where('ownerId', '=', ownerId)
-    .returning('id')
+    .with('deleted', (query) =>
+      query
+        .deleteFrom('finds')
+        .where((builder) => builder.and({ id: findId, ownerId }))
+        .returning(['ownerId', 'id']),
+    )
+    .insertInto('findTombstones')
+    .columns(['ownerId', 'findId'])
+    .expression((query) => query.selectFrom('deleted').select(['ownerId', 'id']))
+    .returning('findId')
     .executeTakeFirst();
+}
+
+export async function hasTombstone(
+  database: Database,
+  ownerId: string,
+  findId: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('findTombstones')
+    .select('findId')
+    .where('ownerId', '=', ownerId)
+    .where('findId', '=', findId)
+    .executeTakeFirst();
+  return row !== undefined;
 }

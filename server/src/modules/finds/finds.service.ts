@@ -22,6 +22,9 @@ export class FindsService {
       requireFound(await repository.lockOwnPhoto(transaction, ownerId, request.photoId), 'photoId');
       const values = { ...request, id: findId, ownerId, createdAt: getTime() };
       requireFound(await repository.upsertFind(transaction, values), 'find');
+      // The upsert waits for a concurrent delete, so only a check after it sees that tombstone.
+      if (await repository.hasTombstone(transaction, ownerId, findId))
+        throw new ApiError('not_found', 'find not found');
     });
     return this.getFind(ownerId, findId);
   }
@@ -43,7 +46,11 @@ export class FindsService {
   }
 
   async deleteFind(ownerId: string, findId: string): Promise<void> {
-    const row = await repository.deleteOwnFind(this.dependencies.database, ownerId, findId);
+    const row = await repository.replaceFindWithTombstone(
+      this.dependencies.database,
+      findId,
+      ownerId,
+    );
     requireFound(row, 'find');
   }
 

@@ -20,6 +20,16 @@ describe('PUT /finds/:id', () => {
     expect(await postFind(await server.createUser())).toMatchObject({ visibility: 'private' });
   });
 
+  it('does not restore a deleted find on a delayed retry', async () => {
+    const ana = await server.createUser();
+    const find = await postFind(ana);
+    await ana.request('DELETE', `/finds/${find.id}`);
+
+    await ana.request('PUT', `/finds/${find.id}`, find);
+
+    expect(await listIds(ana, '/finds/mine')).toEqual([]);
+  });
+
   it('returns the same find on a retry', async () => {
     const ana = await server.createUser();
     const find = await postFind(ana);

@@ -6,6 +6,8 @@ import { FeedsService } from './feeds.service.ts';
 import { registerFindsRoutes } from './finds.routes.ts';
 import { FindsService } from './finds.service.ts';
 
+export { replaceFindWithTombstone } from './finds.repository.ts';
+
 export function createFindsModule(dependencies: CoreDependencies): ServerModule {
   const finds = new FindsService(dependencies, new PhotosService(dependencies));
   const feeds = new FeedsService(dependencies.database);

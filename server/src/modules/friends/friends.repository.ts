@@ -6,17 +6,6 @@ import { selectVisibleFinds, selectVisibleSpots } from '../visibility/index.ts';
 
 const ROW_COUNT = sql<number>`count(*)::integer`.as('rowCount');
 
-/** Serialises changes between accounts, in id order to avoid a deadlock. Returns those that exist. */
-export function lockAccounts(transaction: Database, accountIds: string[]) {
-  return transaction
-    .selectFrom('accounts')
-    .select('id')
-    .where('id', 'in', accountIds)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-}
-
 export async function areFriends(
   database: Database,
   accountId: string,

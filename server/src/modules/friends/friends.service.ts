@@ -4,6 +4,7 @@ import type { CoreDependencies } from '../../core-dependencies.ts';
 import type { Database } from '../../database/connection.ts';
 import { ApiError } from '../../lib/api-error.ts';
 import { createPage, decodeCursor, getTimeCursor, timeCursorSchema } from '../../lib/pagination.ts';
+import { lockAccounts } from '../accounts/index.ts';
 import { hasBlocked } from './blocks.repository.ts';
 import { type FriendCodesService, requireCodeOwner } from './friend-codes.service.ts';
 import * as repository from './friends.repository.ts';
@@ -25,7 +26,7 @@ export class FriendsService {
       throw new ApiError('own_friend_code', 'friendCode: belongs to the caller');
 
     return database.transaction().execute(async (transaction) => {
-      await repository.lockAccounts(transaction, [accountId, friend.id]);
+      await lockAccounts(transaction, [accountId, friend.id]);
       // A removal, a block or a new code may have been committed before the lock was granted.
       await requireCodeOwner(transaction, friendCode, accountId);
       const wasAlreadyFriend = await repository.areFriends(transaction, accountId, friend.id);
@@ -54,7 +55,7 @@ export class FriendsService {
 
   removeFriend(accountId: string, friendId: string): Promise<void> {
     return this.dependencies.database.transaction().execute(async (transaction) => {
-      await repository.lockAccounts(transaction, [accountId, friendId]);
+      await lockAccounts(transaction, [accountId, friendId]);
       await repository.deleteFriendship(transaction, accountId, friendId);
     });
   }

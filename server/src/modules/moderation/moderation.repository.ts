@@ -89,10 +89,6 @@ export async function resolveReports(
   return Number(numUpdatedRows);
 }
 
-export function deleteFind(database: Database, findId: string) {
-  return database.deleteFrom('finds').where('id', '=', findId).returning('id').executeTakeFirst();
-}
-
 export function clearOnWall(database: Database, spotId: string) {
   return database
     .updateTable('spots')

@@ -4,6 +4,7 @@ import { ApiError, requireFound } from '../../lib/api-error.ts';
 import { OperatorError } from '../../lib/operator-error.ts';
 import type { RateLimitRule } from '../../lib/rate-limiter.ts';
 import { PhotosService } from '../photos/index.ts';
+import { replaceFindWithTombstone } from '../finds/index.ts';
 import * as repository from './moderation.repository.ts';
 
 const REPORT_LIMIT: RateLimitRule = { name: 'reporting', maxCount: 100, windowSeconds: 86_400 };
@@ -37,7 +38,7 @@ export class ModerationService {
   }
 
   async deleteFind(findId: string): Promise<void> {
-    const find = await repository.deleteFind(this.dependencies.database, findId);
+    const find = await replaceFindWithTombstone(this.dependencies.database, findId);
     if (!find) throw new OperatorError(`No find has the id ${findId}.`);
   }
 

@@ -4,7 +4,6 @@ import { createPhotoCleanup } from './photo-cleanup.ts';
 import { registerPhotosRoutes } from './photos.routes.ts';
 import { PhotosService } from './photos.service.ts';
 
-export { normalizePhoto } from './normalize-photo.ts';
 export { enqueueOwnerlessPhotoCleanup } from './photo-cleanup.ts';
 export { PhotosService };
 

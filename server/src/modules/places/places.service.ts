@@ -36,7 +36,7 @@ export class PlacesService {
   /** Returns the matches of the first interpretation of `query` that has conclusive ones. */
   private async findMatches(query: string, center: Point | undefined): Promise<PlaceMatch[]> {
     const interpretations = createInterpretations(query);
-    let doubtfulMatches: PlaceMatch[] = [];
+    let lowScoreMatches: PlaceMatch[] = [];
     for (const { name, kind, area } of interpretations) {
       const matches = await this.findByName(name, {
         center,
@@ -44,15 +44,15 @@ export class PlacesService {
         area: area === undefined ? undefined : { text: area, countryCodes: findCountryCodes(area) },
         limit: MAX_RESULT_COUNT,
       });
-      if (matches.some((match) => area !== undefined || !isDoubtfulTypo(match))) return matches;
-      if (doubtfulMatches.length === 0) doubtfulMatches = matches;
+      if (matches.some((match) => area !== undefined || !isLowScoreTypo(match))) return matches;
+      if (lowScoreMatches.length === 0) lowScoreMatches = matches;
     }
     const partialTypoMatches = await repository.findByCorrectedPrefix(
       this.dependencies.database,
       createCorrections(interpretations[0]?.name ?? ''),
       { center, limit: MAX_RESULT_COUNT },
     );
-    return sortByScore([...doubtfulMatches, ...partialTypoMatches]);
+    return sortByScore([...lowScoreMatches, ...partialTypoMatches]);
   }
 
   private async findByName(name: string, filter: MatchFilter): Promise<PlaceMatch[]> {
@@ -67,7 +67,7 @@ export class PlacesService {
     const isConfident = matches.some(({ score }) => score >= MIN_CONFIDENT_SCORE);
     return sortByScore([
       ...matches,
-      ...typoMatches.filter((match) => !isConfident || !isDoubtfulTypo(match)),
+      ...typoMatches.filter((match) => !isConfident || !isLowScoreTypo(match)),
     ]);
   }
 }
@@ -76,7 +76,7 @@ function sortByScore(matches: PlaceMatch[]): PlaceMatch[] {
   return matches.toSorted((left, right) => right.score - left.score);
 }
 
-function isDoubtfulTypo({ matchType, score }: PlaceMatch): boolean {
+function isLowScoreTypo({ matchType, score }: PlaceMatch): boolean {
   return matchType === 'typo' && score < MIN_CONFIDENT_SCORE + MATCH_SCORES.typo.name;
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { SubscriptionsTables } from '../../database/tables/subscriptions.tables.ts';
+import { lockAccounts } from '../accounts/index.ts';
 
 export type Purchase = SubscriptionsTables['purchases'];
 export type PurchaseKey = Pick<Purchase, 'store' | 'purchaseId'>;
@@ -23,13 +24,7 @@ export async function savePurchase(
   formerAccountId = purchase.accountId,
 ): Promise<void> {
   const accountIds = [purchase.accountId, formerAccountId];
-  await transaction
-    .selectFrom('accounts')
-    .select('id')
-    .where('id', 'in', accountIds)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  await lockAccounts(transaction, accountIds);
   await transaction
     .insertInto('purchases')
     .values(purchase)
