@@ -35,7 +35,7 @@ const MAX_LABEL_WIDTH = 300;
 const TILE_EXTENT: Extent = [0, 0, TILE_PIXELS, TILE_PIXELS];
 const INTEGER_FORMAT = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
 
-export interface PlacedLabel {
+interface PlacedLabel {
   label: MapLabel;
   lines: { text: string; y: number; fontSize: number; fontStyle: FontStyle }[];
   extent: Extent;

@@ -1,3 +1,4 @@
+import { constants, getPriority, setPriority } from 'node:os';
 import { connectPool, createDatabase } from '../../../database/connection.ts';
 import { createLogger } from '../../../lib/logger.ts';
 import { renderTile } from '../rendering/render-tile.ts';
@@ -5,6 +6,9 @@ import { TileData } from '../rendering/tile-data.ts';
 import type { RenderTask } from './render-pool.ts';
 
 const DATABASE_POOL_SIZE = 1;
+
+// When cores are scarce, the API and PostgreSQL run first. A higher number is a lower priority.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 let tileData: TileData | undefined;
 
