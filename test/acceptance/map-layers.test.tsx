@@ -107,7 +107,7 @@ test('the readout of a new position without a connection shows no earlier value'
 test('tapping the readout shows the hours of sun, and the slider selects a time', async () => {
   await launchMapAt(TEST_SLOPE);
   await pressButton(/1,742 m/);
-  expect(await screen.findByText(/^\d+ h \d+ min$/)).toBeVisible();
+  expect(await screen.findByText(/^\d+\sh(\s\d+\smin)?$/)).toBeVisible();
 
   fireEvent(screen.getByLabelText('Time of day'), 'valueChange', 30);
 

@@ -3,7 +3,8 @@ import { checkScreen, createAccount, openApp, pressButton } from './support/app-
 
 const TILES_TIMEOUT_MS = 120_000;
 
-test('the map shows its layers, the readout and the hours of sun', async ({ page }) => {
+test('the map shows its layers, the readout and the hours of sun', async ({ page, context }) => {
+  await context.setGeolocation({ latitude: 42.5585, longitude: 1.5385 });
   await openApp(page, await createAccount(page), 'Map');
   const readout = page.getByRole('button', { name: /^Elevation: \d/ });
   await expect(readout).toBeVisible();

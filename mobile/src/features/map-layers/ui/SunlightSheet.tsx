@@ -54,8 +54,14 @@ export function SunlightSheet({ point, onClose }: SunlightSheetProps) {
 
 function SunlightTotal({ sunlight }: { sunlight: Sunlight }) {
   const { t } = useTranslation('layers');
-  const formatDuration = (minuteCount: number) =>
-    t('sunlight.duration', { hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60 });
+
+  function formatDuration(minuteCount: number): string {
+    const hours = t('sunlight.hours', { value: Math.floor(minuteCount / 60) });
+    const minutes = t('sunlight.minutes', { value: minuteCount % 60 });
+    if (minuteCount < 60) return minutes;
+    return minuteCount % 60 === 0 ? hours : `${hours}\u00A0${minutes}`;
+  }
+
   return (
     <Card tone="accent">
       {sunlight.directSunMinutes === 0 ? (

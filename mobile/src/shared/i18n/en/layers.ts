@@ -54,7 +54,8 @@ export const layers = {
   sunlight: {
     title: 'Sun and shade today',
     open: 'Shows today’s hours of sun',
-    duration: '{{hours}} h {{minutes}} min',
+    hours: '{{value}}\u00A0h',
+    minutes: '{{value}}\u00A0min',
     directSun: 'of direct sun, out of {{daylight}} of daylight',
     none: 'No direct sun',
     exposure: {
