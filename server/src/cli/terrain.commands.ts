@@ -79,7 +79,7 @@ function parseRegionName(text: string): string {
 
 async function runImport(dependencies: CoreDependencies, name: string, options: ImportOptions) {
   const { importRegion } = await import('../modules/terrain/import/import-region.ts');
-  const { Publishers } = await import('../modules/terrain/import/publishers.ts');
+  const { Publishers } = await import('../adapters/regions/publishers.ts');
   const publishers = new Publishers(process.env, dependencies.settings.dataDirectory);
 
   process.once('SIGINT', exitOnInterrupt);

@@ -13,7 +13,11 @@ import { importElevation } from './geotiff/import-elevation.ts';
 import type { ImportContext } from './import-context.ts';
 import { type InputFile, resolveInputFile } from './input-file.ts';
 import { importOsm } from './osm/import-osm.ts';
-import type { Publishers } from './publishers.ts';
+
+export interface RasterPublishers {
+  downloadElevation(boxes: Bounds[]): Promise<InputFile[]>;
+  downloadConifers(): Promise<InputFile>;
+}
 
 /** Each location is a local path or an HTTP address. */
 export interface RegionImport {
@@ -23,7 +27,7 @@ export interface RegionImport {
   conifers?: string;
   coniferClasses?: ConiferScheme;
   /** Supplies the rasters that have no location. Without it, the region lacks them. */
-  publishers?: Publishers;
+  publishers?: RasterPublishers;
   /** Replaces the credit that is derived from a dataset's files. */
   credits?: Partial<Record<Dataset, string>>;
   isQuiet?: boolean;

@@ -6,6 +6,8 @@ import type { TileRenderer } from './render-queue.ts';
 import type { TileRequest } from './tile-request.ts';
 
 const MAX_PROCESS_COUNT = 8;
+/** Frees the queue slot of a process that hangs, or that exits before it is ready. */
+const RENDER_TIMEOUT_MS = 30_000;
 
 export interface RenderTask {
   databaseUrl: string;
@@ -22,8 +24,9 @@ export class RenderPool implements TileRenderer {
   async renderTile(request: TileRequest): Promise<Buffer> {
     this.pool ??= this.startPool();
     const task: RenderTask = { databaseUrl: this.dependencies.settings.databaseUrl, request };
+    const signal = AbortSignal.timeout(RENDER_TIMEOUT_MS);
     // The result is a view of a larger IPC buffer, which the tile cache must not keep alive.
-    return Buffer.from((await this.pool.run(task)) as Uint8Array);
+    return Buffer.from((await this.pool.run(task, { signal })) as Uint8Array);
   }
 
   async close(): Promise<void> {
@@ -33,7 +36,7 @@ export class RenderPool implements TileRenderer {
   private startPool(): Tinypool {
     const pool = createProcessPool({
       parentUrl: import.meta.url,
-      modulePath: './render-worker',
+      modulePath: './render.worker',
       minProcessCount: 1,
       maxProcessCount: this.concurrency,
     });

@@ -27,8 +27,13 @@ interface QueuedTile {
 export class RenderQueue {
   private readonly tiles = new Map<string, QueuedTile>();
   private readonly runLimited: LimitFunction;
+  private readonly maxTilesPerAddress: number;
 
-  constructor(private readonly renderer: TileRenderer) {
+  constructor(
+    private readonly renderer: TileRenderer,
+    rateLimitMultiplier: number,
+  ) {
+    this.maxTilesPerAddress = MAX_QUEUED_TILES_PER_ADDRESS * rateLimitMultiplier;
     this.runLimited = pLimit(renderer.concurrency);
   }
 
@@ -56,8 +61,8 @@ export class RenderQueue {
     if (this.tiles.size >= MAX_QUEUED_TILES)
       throw createBusyError(`the render queue is limited to ${MAX_QUEUED_TILES} tiles`);
     const ownTiles = [...this.tiles.values()].filter((tile) => tile.addressKey === addressKey);
-    if (ownTiles.length >= MAX_QUEUED_TILES_PER_ADDRESS)
-      throw createBusyError(`one address can queue ${MAX_QUEUED_TILES_PER_ADDRESS} tiles`);
+    if (ownTiles.length >= this.maxTilesPerAddress)
+      throw createBusyError(`one address can queue ${this.maxTilesPerAddress} tiles`);
   }
 }
 

@@ -1,6 +1,6 @@
 import type { Coverage } from '@pinecap/contracts/terrain';
 import { expect, it, vi } from 'vitest';
-import { MAX_QUEUED_TILES, MAX_QUEUED_TILES_PER_ADDRESS } from './render-queue.ts';
+import { MAX_QUEUED_TILES, MAX_QUEUED_TILES_PER_ADDRESS, RenderQueue } from './render-queue.ts';
 import { TilesService } from './tiles.service.ts';
 
 const TILE_BYTES = 10_000;
@@ -12,7 +12,8 @@ const COVERAGE: Coverage = {
 function createService(maxCacheBytes?: number) {
   const renderTile = vi.fn(async () => Buffer.alloc(TILE_BYTES));
   const coverage = { getCoverage: async () => COVERAGE };
-  const service = new TilesService(coverage, { concurrency: 1, renderTile }, maxCacheBytes);
+  const queue = new RenderQueue({ concurrency: 1, renderTile }, 1);
+  const service = new TilesService(coverage, queue, maxCacheBytes);
   const getTile = (x: number, { address = '192.0.2.1', isConnected = true } = {}) =>
     service.getTile(
       { layer: 'roads', z: 14, x, y: 6000, units: 'metric' },

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { CoverageService } from '../coverage.service.ts';
 import { getTileBounds, hasOverlap, TILE_PIXELS } from '../geometry/mercator.ts';
 import { getEmptyTile } from './empty-tile.ts';
-import { RenderQueue, type TileClient, type TileRenderer } from './render-queue.ts';
+import type { RenderQueue, TileClient } from './render-queue.ts';
 import { getLayerSpec, type TileRequest } from './tile-request.ts';
 
 const MAX_CACHE_BYTES = 128 * 1024 * 1024;
@@ -12,14 +12,12 @@ const CACHE_ENTRY_OVERHEAD_BYTES = 512;
 
 export class TilesService {
   private readonly cache: LRUCache<string, Buffer>;
-  private readonly queue: RenderQueue;
 
   constructor(
     private readonly coverage: Pick<CoverageService, 'getCoverage'>,
-    renderer: TileRenderer,
+    private readonly queue: RenderQueue,
     maxCacheBytes = MAX_CACHE_BYTES,
   ) {
-    this.queue = new RenderQueue(renderer);
     this.cache = new LRUCache({
       maxSize: maxCacheBytes,
       sizeCalculation: (png) => png.length + CACHE_ENTRY_OVERHEAD_BYTES,

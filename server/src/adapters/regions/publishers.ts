@@ -2,25 +2,24 @@ import { existsSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import type { Bounds } from '@pinecap/contracts/terrain';
 import { z } from 'zod';
-import { DownloadError, downloadFile } from '../../../lib/download-file.ts';
-import { OperatorError } from '../../../lib/operator-error.ts';
-import { type Environment, parseEnvironment } from '../../../settings.ts';
-import { readGeoTiff } from './geotiff/geotiff-reader.ts';
-import type { InputFile } from './input-file.ts';
-
-const urlSchema = z.url({ protocol: /^https?$/ });
-const baseUrlSchema = urlSchema.transform((url) => url.replace(/\/$/, ''));
+import { DownloadError, downloadFile } from '../../lib/download-file.ts';
+import { OperatorError } from '../../lib/operator-error.ts';
+import { readGeoTiff } from '../../modules/terrain/import/geotiff/geotiff-reader.ts';
+import type { RasterPublishers } from '../../modules/terrain/import/import-region.ts';
+import type { InputFile } from '../../modules/terrain/import/input-file.ts';
+import { type Environment, parseEnvironment } from '../../settings.ts';
+import { baseUrlSchema } from '../providers/provider-settings.ts';
 
 const publisherSettingsSchema = z.object({
   GEOFABRIK_URL: baseUrlSchema.default('https://download.geofabrik.de'),
   COPERNICUS_DEM_URL: baseUrlSchema.default('https://copernicus-dem-30m.s3.amazonaws.com'),
-  FOREST_TYPE_URL: urlSchema.default(
+  FOREST_TYPE_URL: baseUrlSchema.default(
     'https://zenodo.org/records/3939050/files/PROBAV_LC100_global_v3.0.1_2019-nrt_Forest-Type-layer_EPSG-4326.tif',
   ),
 });
 
 /** The public sources of a region's data. Their rasters never change, so downloads are kept. */
-export class Publishers {
+export class Publishers implements RasterPublishers {
   private readonly urls;
   private readonly cacheDirectory;
 
