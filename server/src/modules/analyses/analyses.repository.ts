@@ -1,6 +1,7 @@
 import type { FailureReason } from '@pinecap/contracts/analyses';
 import { type Insertable, type Selectable, sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { createCursorCondition } from '../../database/cursor-condition.ts';
 import type { AnalysesTables } from '../../database/tables/analyses.tables.ts';
 import type { TimeCursor } from '../../lib/pagination.ts';
 import type { Identification } from './identifier.ts';
@@ -39,12 +40,12 @@ export function listAnalyses(
   accountId: string,
   { cursor, limit }: { cursor?: TimeCursor; limit?: number } = {},
 ) {
-  let query = selectAnalyses(database, accountId)
+  return selectAnalyses(database, accountId)
+    .where(createCursorCondition('createdAt', 'id', cursor))
     .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc');
-  if (cursor)
-    query = query.where(sql<boolean>`(created_at, id) < (${cursor.createdAt}, ${cursor.id})`);
-  return query.limit(limit ?? null).execute();
+    .orderBy('id', 'desc')
+    .limit(limit ?? null)
+    .execute();
 }
 
 export async function insertAnalysis(
@@ -111,19 +112,20 @@ export async function markFailedAndRefund(
     .execute();
 }
 
-/**
- * Returns the pending analyses that a worker started before `cutoff`, and those queued before
- * `cutoff` when no worker has started any analysis since. A long queue that advances is not stalled.
- */
+/** Returns the pending analyses with no progress since `cutoff`. An advancing queue is progress. */
 export function listStalledAnalyses(database: Database, cutoff: Date, accountId?: string) {
+  const isQueueIdle = sql`not exists (select from analyses where started_at >= ${cutoff})`;
+  // A worker that is killed after it locks a job, and before it starts it, leaves this state.
+  const wasSkipped = sql`exists (
+    select from analyses as later
+    where later.created_at > analyses.created_at
+      and later.started_at between analyses.created_at and ${cutoff}
+  )`;
   const query = database
     .selectFrom('analyses')
     .select('id')
     .where('status', '=', 'pending')
-    .where(
-      sql<Date>`coalesce(started_at, greatest(created_at, (select max(started_at) from analyses)))`,
-      '<',
-      cutoff,
-    );
+    .where(sql<Date>`coalesce(started_at, created_at)`, '<', cutoff)
+    .where(sql<boolean>`(started_at is not null or ${isQueueIdle} or ${wasSkipped})`);
   return (accountId ? query.where('accountId', '=', accountId) : query).execute();
 }

@@ -147,6 +147,18 @@ describe('a stalled analysis', () => {
     expect((await getAnalysis(user, id)).failureReason).toBe('timeout');
   });
 
+  it('fails a minute after a busy queue skipped it', async () => {
+    const skippedId = await startAnalysis(user);
+    server.setTime('2026-10-10T12:00:01Z');
+    await markStarted(database, await startAnalysis(user), getTime());
+    server.setTime('2026-10-10T12:00:40Z');
+    await markStarted(database, await startAnalysis(user), getTime());
+
+    server.setTime('2026-10-10T12:01:00Z');
+
+    expect((await getAnalysis(user, skippedId)).failureReason).toBe('timeout');
+  });
+
   it('is not one that waits in a queue that advances', async () => {
     const [firstId, secondId] = [await startAnalysis(user), await startAnalysis(user)];
 
