@@ -34,7 +34,6 @@ function mapFile(file: File): PickedFile {
   return {
     name: file.name,
     sizeBytes: file.size,
-    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
     readText: () => file.text(),
   };
 }

@@ -10,7 +10,6 @@ export function createPickedFile(name: string, content: string | Uint8Array): Pi
   return {
     name,
     sizeBytes: bytes.length,
-    readBytes: async () => bytes,
     readText: async () => new TextDecoder().decode(bytes),
   };
 }

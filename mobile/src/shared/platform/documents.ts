@@ -1,8 +1,7 @@
 export interface PickedFile {
   name: string;
   sizeBytes: number;
-  readBytes(): Promise<Uint8Array>;
-  /** Decodes the file as UTF-8 in native code, which is much faster than in JavaScript. */
+  /** Decodes the file as UTF-8. */
   readText(): Promise<string>;
 }
 

@@ -13,7 +13,6 @@ export function createDocumentService(): DocumentService {
       return {
         name: asset.name,
         sizeBytes: asset.size ?? file.size,
-        readBytes: () => file.bytes(),
         readText: () => file.text(),
       };
     },

@@ -3,7 +3,8 @@ import XMLBuilder from 'fast-xml-builder';
 
 /** About one centimetre. `toFixed` never writes an exponent or a decimal comma. */
 const COORDINATE_FRACTION_DIGITS = 7;
-const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
+/** What XML forbids, and U+FFFD, which the import takes for an encoding error. */
+const OMITTED_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFC\u{10000}-\u{10FFFF}]/gu;
 
 const builder = new XMLBuilder({ ignoreAttributes: false, attributeNamePrefix: '@', format: true });
 
@@ -20,8 +21,8 @@ export function buildGpx(spots: OwnSpot[]): string {
         '@lat': spot.lat.toFixed(COORDINATE_FRACTION_DIGITS),
         '@lon': spot.lon.toFixed(COORDINATE_FRACTION_DIGITS),
         time: spot.createdAt,
-        name: spot.name.replace(NON_XML_CHARACTERS, ''),
-        desc: spot.note.replace(NON_XML_CHARACTERS, '') || undefined,
+        name: spot.name.replace(OMITTED_CHARACTERS, ''),
+        desc: spot.note.replace(OMITTED_CHARACTERS, '') || undefined,
       })),
     },
   });

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { gzipSync } from 'node:zlib';
+
 import { saveSpotSchema } from '@pinecap/contracts/spots';
 import { describe, expect, it, vi } from 'vitest';
 import { createPickedFile } from '../../../../../dev/fakes/app/documents';
@@ -128,13 +128,8 @@ describe('waypoints', () => {
 describe('a file', () => {
   const xml = wrapInGpx(createWaypoint('Cèpes d’or'));
 
-  it.each([
-    ['UTF-8 with a byte order mark', Buffer.from(`\ufeff${xml}`)],
-    ['UTF-16 LE', Buffer.from(`\ufeff${xml}`, 'utf16le')],
-    ['UTF-16 BE', Buffer.from(xml, 'utf16le').swap16()],
-    ['Windows-1252', Buffer.from(xml.replace('’', '\x92'), 'latin1')],
-  ])('in %s is decoded', async (_encoding, bytes) => {
-    expect((await importFile(bytes)).drafts[0]?.name).toBe('Cèpes d’or');
+  it('with a byte order mark is read', () => {
+    expect(parseGpx(`\ufeff${xml}`)).toMatchObject([{ name: 'Cèpes d’or' }]);
   });
 
   it.each([
@@ -143,10 +138,11 @@ describe('a file', () => {
     ['empty', '\n'],
     ['kml', '<kml><Placemark/></kml>'],
     ['notGpx', 'name,lat,lon'],
-    ['archive', gzipSync(xml)],
+    ['archive', 'PK\x03\x04doc.kml'],
     ['malformed', xml.replace('</gpx>', '')],
     ['malformed', wrapInGpx(`<wpt lat="1" lon="1">${createWaypoint('Nested')}`)],
-    ['unsupportedEncoding', Buffer.from(`<?xml encoding="windows-1251"?>${xml}`, 'latin1')],
+    ['notUtf8', Buffer.from(xml, 'utf16le')],
+    ['notUtf8', Buffer.from(xml, 'latin1')],
     ['tooManyWaypoints', wrapInGpx('<wpt/>'.repeat(10_001))],
   ])('is refused as %s', async (expectedProblem, content) => {
     expect(await importFile(content).catch(getImportProblem)).toBe(expectedProblem);
@@ -156,12 +152,11 @@ describe('a file', () => {
     const file = {
       name: 'file.gpx',
       sizeBytes: 10 * 1024 ** 2 + 1,
-      readBytes: vi.fn(),
       readText: vi.fn(),
     };
 
     expect(await readXmlFile(file).catch(getImportProblem)).toBe('tooLarge');
-    expect(file.readBytes).not.toHaveBeenCalled();
+    expect(file.readText).not.toHaveBeenCalled();
   });
 
   it('is refused when it would overfill the account', async () => {

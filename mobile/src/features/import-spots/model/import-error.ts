@@ -6,7 +6,7 @@ export type ImportProblem =
   | 'archive'
   | 'kml'
   | 'notGpx'
-  | 'unsupportedEncoding'
+  | 'notUtf8'
   | 'malformed'
   | 'trackOnly'
   | 'noWaypoints'

@@ -30,7 +30,7 @@ export const map = {
   },
   picker: {
     title: 'Choose on the map',
-    hint: 'Move the map until the crosshair is on the place.',
+    hint: 'Move the map under the crosshair.',
     confirm: 'Use this point',
   },
   position: {
@@ -55,6 +55,12 @@ export const map = {
       title: 'Pinecap can’t see your location',
       message:
         'Allow it in your phone’s settings. Points that you choose on the map work without it.',
+      action: 'Open settings',
+    },
+    approximate: {
+      title: 'Precise location is off',
+      message:
+        'Your position can be kilometres off. Allow precise location for Pinecap in your phone’s settings.',
       action: 'Open settings',
     },
     unavailable: {
@@ -87,7 +93,7 @@ export const map = {
       aheadLeft: 'ahead and to your left',
     },
     arrived: 'You’re here',
-    arrivedHint: 'Look around: the spot is within about {{distance}}.',
+    arrivedHint: 'The spot is within about {{distance}}.',
     nearbyHint: 'You may be close, but the signal is too weak to tell.',
     stale: 'Waiting for GPS. Your position was last measured {{time}}.',
     noCompass: 'No compass reading. The bearing is from true north, which is up on the map.',

@@ -34,7 +34,7 @@ export const spots = {
     namePlaceholder: 'What do you call this place?',
     nameError: 'Enter a name of 1 to {{maxLength}} characters.',
     note: 'Note',
-    notePlaceholder: 'What grows here, and how to find it',
+    notePlaceholder: 'What grows here, and when',
     noteLength: '{{length}} of {{maxLength}} characters',
     noteError: 'Shorten the note to {{maxLength}} characters. It has {{length}}.',
     position: 'Position',
@@ -45,6 +45,9 @@ export const spots = {
     weakTitle: 'Waiting for a better signal',
     weakMessage:
       'Right now the pin could be {{accuracy}} from where you stand. Stay here, and the spot saves itself once GPS improves.',
+    approximateTitle: 'Save without precise location?',
+    approximateMessage:
+      'The pin could be {{accuracy}} from where you stand. Allow precise location in your phone’s settings, or adjust the pin on the map.',
     weakConfirm: 'Save now anyway',
   },
   detail: {
@@ -72,6 +75,7 @@ export const spots = {
     messageHint: 'Name, coordinates and a map link',
     gpx: 'Export as GPX',
     gpxHint: 'For a GPS unit or another map app',
+    saving: 'Saving your choice…',
     offlineHint: 'Who sees this spot can only change while you have signal.',
     unconfirmed:
       'Your last sharing change wasn’t confirmed, so others may see this spot. That setting is switched off as soon as you have signal.',
@@ -129,11 +133,12 @@ export const spots = {
       archive: 'It’s a compressed archive, such as KMZ or ZIP. Export it as GPX instead.',
       kml: 'It’s a KML file. Export it as GPX instead.',
       notGpx: 'It isn’t a GPX file. Look for a file whose name ends in .gpx.',
-      unsupportedEncoding: 'Its text encoding isn’t supported. Save it as UTF-8 and try again.',
+      notUtf8: 'It isn’t text saved as UTF-8. Export it as GPX again, or save it as UTF-8.',
       malformed: 'The file is damaged or incomplete. Export it again.',
       trackOnly: 'It has only a track or a route, and no waypoints to save as spots.',
       noWaypoints: 'It has no waypoints to save as spots.',
-      unreadable: 'The file couldn’t be opened. If it’s in cloud storage, download it first.',
+      unreadable:
+        'The file couldn’t be read. It must be downloaded to this phone, and be GPX saved as UTF-8.',
     },
   },
 } as const;
