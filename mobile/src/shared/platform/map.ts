@@ -24,7 +24,7 @@ export interface MapMarker {
   /** `content` is rasterized once per id, so a different appearance needs a different id. */
   id: string;
   point: Point;
-  /** Read by screen readers. */
+  /** Read by screen readers, where the map supports it. */
   label: string;
   /** The part of `content` that lies on `point`. */
   anchor: 'center' | 'bottom';

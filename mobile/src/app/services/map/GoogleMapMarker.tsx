@@ -8,7 +8,8 @@ export const MARKER_Z_INDEX = 100;
 const FIRST_DRAW_DURATION_MS = 500;
 const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 
-export function GoogleMapMarker({ point, label, anchor, content, onPress }: MapMarker) {
+/** `label` is not passed on: Google announces only a `title`, which also opens an info window. */
+export function GoogleMapMarker({ point, anchor, content, onPress }: MapMarker) {
   // A marker that tracks view changes is rasterized again on every frame.
   const [tracksViewChanges, setTracksViewChanges] = useState(true);
   useEffect(() => {
@@ -17,7 +18,6 @@ export function GoogleMapMarker({ point, label, anchor, content, onPress }: MapM
   }, []);
   return (
     <Marker
-      accessibilityLabel={label}
       coordinate={convertToLatLng(point)}
       anchor={ANCHORS[anchor]}
       tracksViewChanges={tracksViewChanges}

@@ -1,7 +1,7 @@
 import type { MapHandle, MapViewProps } from '@pinecap/mobile/shared/platform';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import NativeMapView, { Marker, Polyline, UrlTile } from 'react-native-maps';
 import { GoogleMapView } from './GoogleMapView';
 
@@ -122,6 +122,14 @@ it('caches each version of a tile layer in its own directory', async () => {
   await renderReadyMap({ tileLayers: [TRAILS] });
 
   expect(screen.UNSAFE_getByType(UrlTile).props.tileCachePath).toMatch(/\/tiles\/trails\/v-1$/);
+});
+
+it('omits minimumZ on Android, whose tile cache crashes below it', async () => {
+  await renderReadyMap({ tileLayers: [TRAILS] });
+
+  const { minimumZ, maximumZ } = screen.UNSAFE_getByType(UrlTile).props;
+
+  expect([minimumZ, maximumZ]).toEqual([Platform.OS === 'android' ? undefined : 11, 20]);
 });
 
 it('remounts a tile layer whose URL changes', async () => {

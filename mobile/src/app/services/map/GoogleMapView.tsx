@@ -118,7 +118,8 @@ function TileLayer({ layer, zIndex }: { layer: MapTileLayer; zIndex: number }) {
   return (
     <UrlTile
       urlTemplate={layer.urlTemplate}
-      minimumZ={layer.minZoom}
+      // Android's tile cache crashes below `minimumZ`. The server sends transparent tiles there.
+      minimumZ={Platform.OS === 'android' ? undefined : layer.minZoom}
       maximumZ={layer.maxZoom}
       tileSize={TILE_SIZE_PIXELS}
       tileCachePath={Paths.join(Paths.cache, 'tiles', layer.id, variant)}

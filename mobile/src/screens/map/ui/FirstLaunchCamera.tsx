@@ -20,13 +20,13 @@ export function FirstLaunchCamera({ zoom, moveCamera }: MapHandle & { zoom: numb
   }, [status, requestPermission]);
 
   const center = point ?? (isLoading || status === 'undetermined' ? undefined : newestSpot);
-  const hasUserZoomed = target !== undefined || Math.round(zoom) !== overviewZoom;
+  const hasLeftOverview = target !== undefined || Math.round(zoom) !== overviewZoom;
   useEffect(() => {
-    if (hasUserZoomed) isCompleted.current = true;
+    if (hasLeftOverview) isCompleted.current = true;
     if (isCompleted.current || !center) return;
     isCompleted.current = true;
     moveCamera({ center: { lat: center.lat, lon: center.lon }, zoom: AREA_ZOOM });
-  }, [center, hasUserZoomed, moveCamera]);
+  }, [center, hasLeftOverview, moveCamera]);
 
   return null;
 }
