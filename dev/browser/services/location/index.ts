@@ -25,6 +25,7 @@ export function createBrowserLocationService(): LocationService {
           { maximumAge: Infinity, timeout: 500 },
         ),
       ),
+    isPermissionApproximate: async () => false,
     getLastKnownFix: async () => null,
     watchPosition: createSharedWatch(),
     /** `?heading=15` sets the simulated compass, and `?heading=none` removes it. */

@@ -11,6 +11,7 @@ export class FakeLocationService implements LocationService {
   permission: PermissionStatus = 'granted';
   /** The user's answer when the app prompts while `permission` is `undetermined`. */
   promptResponse: PermissionStatus = 'granted';
+  isApproximate = false;
   isEnabled = true;
   /** Null simulates a GPS without signal. */
   position: Point | null = SAMPLE_AREA_CENTER;
@@ -32,6 +33,10 @@ export class FakeLocationService implements LocationService {
   async requestPermission() {
     if (this.permission === 'undetermined') this.permission = this.promptResponse;
     return this.permission;
+  }
+
+  async isPermissionApproximate() {
+    return this.isApproximate;
   }
 
   async getLastKnownFix() {

@@ -16,7 +16,10 @@ export interface CompassHeading {
 
 export interface LocationService {
   getPermission(): Promise<PermissionStatus>;
+  /** Does not prompt once any location is allowed, precise or not. */
   requestPermission(): Promise<PermissionStatus>;
+  /** True when the user allows only a position that is kilometres off. */
+  isPermissionApproximate(): Promise<boolean>;
   /** Returns the system's cached fix, of any age, without starting the GPS. */
   getLastKnownFix(): Promise<PositionFix | null>;
   /** `onUnavailable` reports that location is switched off. Returns `unsubscribe`. */

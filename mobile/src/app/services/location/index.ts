@@ -24,8 +24,15 @@ const WATCH_OPTIONS: Location.LocationOptions = {
 export function createLocationService(): LocationService {
   return {
     getPermission: () => Location.getForegroundPermissionsAsync().then(mapPermissionResponse),
-    requestPermission: () =>
-      Location.requestForegroundPermissionsAsync().then(mapPermissionResponse),
+    async requestPermission() {
+      // With approximate location, Android would prompt for precise location on every request.
+      if ((await Location.getForegroundPermissionsAsync()).granted) return 'granted';
+      return mapPermissionResponse(await Location.requestForegroundPermissionsAsync());
+    },
+    async isPermissionApproximate() {
+      const { ios, android } = await Location.getForegroundPermissionsAsync();
+      return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
+    },
     async getLastKnownFix() {
       const location = await Location.getLastKnownPositionAsync().catch(() => null);
       return location && mapFix(location);

@@ -6,6 +6,8 @@ import { createLocationService } from '.';
 jest.mock('expo-sensors', () => ({ Magnetometer: { isAvailableAsync: jest.fn() } }));
 jest.mock('expo-location', () => ({
   Accuracy: { Highest: 5 },
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
@@ -86,3 +88,23 @@ it('treats a fix without an accuracy as weak', async () => {
     timestampMs: 5,
   });
 });
+
+describe.each([{ ios: { accuracy: 'reduced' } }, { android: { accuracy: 'coarse' } }])(
+  'a permission of %j',
+  (details) => {
+    beforeEach(() => {
+      const response = { granted: true, ...details } as Location.LocationPermissionResponse;
+      nativeLocation.getForegroundPermissionsAsync.mockResolvedValue(response);
+    });
+
+    it('is approximate', async () => {
+      expect(await service.isPermissionApproximate()).toBe(true);
+    });
+
+    it('is not requested again', async () => {
+      await service.requestPermission();
+
+      expect(nativeLocation.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+    });
+  },
+);

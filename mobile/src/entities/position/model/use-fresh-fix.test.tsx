@@ -38,6 +38,14 @@ it('reports that location is switched off', async () => {
   await waitFor(() => expect(result.current.problem).toBe('unavailable'));
 });
 
+it('reports an approximate permission beside its weak fix', async () => {
+  const { result } = renderFreshFix({ isApproximate: true, accuracyMeters: 2000 });
+
+  await waitFor(() =>
+    expect(result.current).toMatchObject({ problem: 'approximate', isWeak: true }),
+  );
+});
+
 it('does not follow a user who walks away from an acceptable fix', async () => {
   const { result, location } = renderFreshFix({ position: START, accuracyMeters: 15 });
   await waitFor(() => expect(result.current.fix).not.toBeNull());

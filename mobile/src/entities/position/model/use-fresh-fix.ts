@@ -9,7 +9,7 @@ const TARGET_ACCURACY_METERS = 10;
 export interface FreshFix {
   fix: PositionFix | null;
   isWeak: boolean;
-  /** Why `fix` is null. Null while the search is still running normally. */
+  /** Why `fix` is null or cannot improve. Null while the search is still running normally. */
   problem: LocationProblem | null;
   restartWatch: () => void;
 }
@@ -27,7 +27,7 @@ export function useFreshFix(isEnabled = true): FreshFix {
   return {
     fix,
     isWeak: fix !== null && accuracyMeters > MAX_ACCEPTABLE_ACCURACY_METERS,
-    problem: fix ? null : problem,
+    problem: fix && problem !== 'approximate' ? null : problem,
     restartWatch,
   };
 }

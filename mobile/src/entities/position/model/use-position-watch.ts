@@ -1,11 +1,15 @@
 import { type PositionFix, useServices } from '@pinecap/mobile/shared/platform';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { FIX_TIMEOUT_MS, isFixFresh } from './fix-quality';
 import { useLocationPermission } from './use-location-permission';
 
 /** `unavailable`: location is switched off. `timeout`: no fresh fix has arrived in time. */
-export type LocationProblem = 'denied' | 'blocked' | 'unavailable' | 'timeout';
+export type LocationProblem = 'denied' | 'blocked' | 'approximate' | 'unavailable' | 'timeout';
+
+export function needsSystemSettings(problem: LocationProblem): boolean {
+  return problem === 'blocked' || problem === 'approximate';
+}
 
 /**
  * Prompts for permission, then calls `onFix` while `isEnabled` and the app is in the foreground.
@@ -19,6 +23,13 @@ export function usePositionWatch(onFix: (fix: PositionFix) => void, isEnabled: b
   const [attemptCount, setAttemptCount] = useState(0);
   const handleFix = useEffectEvent(onFix);
   const isWatching = isEnabled && isAppActive && status === 'granted';
+  const { data: isApproximate } = useQuery({
+    queryKey: ['location', 'approximate'],
+    queryFn: () => location.isPermissionApproximate(),
+    enabled: status === 'granted',
+    networkMode: 'always',
+    staleTime: 0,
+  });
 
   useEffect(() => {
     if (isEnabled) void requestPermission();
@@ -44,9 +55,14 @@ export function usePositionWatch(onFix: (fix: PositionFix) => void, isEnabled: b
     };
   }, [isWatching, attemptCount, location]);
 
+  function getProblem(): LocationProblem | null {
+    if (status === 'denied' || status === 'blocked') return status;
+    return isApproximate ? 'approximate' : watchProblem;
+  }
+
   return {
     isWatching,
-    problem: status === 'denied' || status === 'blocked' ? status : watchProblem,
+    problem: getProblem(),
     restartWatch: () => setAttemptCount(attemptCount + 1),
   };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useServices } from '@pinecap/mobile/shared/platform';
 import { Notice } from '@pinecap/mobile/shared/ui';
-import type { LocationProblem } from '../model/use-position-watch';
+import { type LocationProblem, needsSystemSettings } from '../model/use-position-watch';
 
 interface LocationProblemNoticeProps {
   problem: LocationProblem;
@@ -19,7 +19,7 @@ export function LocationProblemNotice({ problem, onRetry }: LocationProblemNotic
       message={t(`problems.${problem}.message`)}
       action={{
         label: t(`problems.${problem}.action`),
-        onPress: problem === 'blocked' ? () => void system.openSettings() : onRetry,
+        onPress: needsSystemSettings(problem) ? () => void system.openSettings() : onRetry,
       }}
     />
   );

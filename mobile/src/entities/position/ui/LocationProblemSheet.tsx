@@ -1,7 +1,7 @@
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useServices } from '@pinecap/mobile/shared/platform';
 import { ConfirmSheet } from '@pinecap/mobile/shared/ui';
-import type { LocationProblem } from '../model/use-position-watch';
+import { type LocationProblem, needsSystemSettings } from '../model/use-position-watch';
 
 interface LocationProblemSheetProps {
   problem: LocationProblem;
@@ -24,7 +24,7 @@ export function LocationProblemSheet({ problem, onRetry, onClose }: LocationProb
       title={t(`problems.${problem}.title`)}
       message={t(`problems.${problem}.message`)}
       confirmLabel={t(`problems.${problem}.action`)}
-      onConfirm={problem === 'blocked' ? openSettings : onRetry}
+      onConfirm={needsSystemSettings(problem) ? openSettings : onRetry}
       onClose={onClose}
     />
   );

@@ -31,11 +31,13 @@ export function useSpotForm({ spot, point: initialPoint, name = '' }: SpotFormIn
   const [chosenPoint, choosePoint] = useState<Point>();
   const [isAwaitingBetterFix, setIsAwaitingBetterFix] = useState(false);
 
-  const knownPoint = chosenPoint ?? spot ?? initialPoint;
+  // Kept in state, so a spot that is deleted elsewhere during the edit is saved at its position.
+  const [originalPoint] = useState(spot ?? initialPoint);
+  const knownPoint = chosenPoint ?? originalPoint;
   const measurement = useFreshFix(!knownPoint);
   const freshFix = knownPoint ? undefined : measurement;
   const point = knownPoint ?? freshFix?.fix?.point;
-  const initialSource = spot?.source ?? (initialPoint ? 'map' : 'gps');
+  const initialSource = spot?.source ?? (originalPoint ? 'map' : 'gps');
 
   const save = useMutation({
     async mutationFn(text: SpotText) {

@@ -7,11 +7,12 @@ export function WeakFixSheet({ form }: { form: SpotForm }) {
   const { formatDistance } = useUnits();
   const fix = form.freshFix?.fix;
   if (!fix) return null;
+  const cause = form.freshFix?.problem === 'approximate' ? 'approximate' : 'weak';
   return (
     <ConfirmSheet
       isOpen={form.isAwaitingBetterFix}
-      title={t('form.weakTitle')}
-      message={t('form.weakMessage', { accuracy: formatDistance(fix.accuracyMeters) })}
+      title={t(`form.${cause}Title`)}
+      message={t(`form.${cause}Message`, { accuracy: formatDistance(fix.accuracyMeters) })}
       confirmLabel={t('form.weakConfirm')}
       onConfirm={form.saveSpot}
       onClose={form.cancelWait}

@@ -14,7 +14,7 @@ export function useChangeSharing(spotId: string) {
   const { setSharing } = useSpotActions();
   const isOnline = useIsOnline();
   const showOfflineToast = () => showToast(t('common:needsInternet'), 'error');
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, variables } = useMutation({
     mutationFn: ({ flag, isShared }: SharingChange) => setSharing(spotId, flag, isShared),
     onSuccess: (_result, { flag, isShared }) =>
       showToast(t(`share.changed.${flag}.${isShared ? 'on' : 'off'}`)),
@@ -25,6 +25,6 @@ export function useChangeSharing(spotId: string) {
   });
   return {
     changeSharing: (change: SharingChange) => (isOnline ? mutate(change) : showOfflineToast()),
-    isPending,
+    pendingFlag: isPending ? variables.flag : null,
   };
 }

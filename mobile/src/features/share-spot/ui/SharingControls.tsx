@@ -11,7 +11,8 @@ export function SharingControls({ spot }: { spot: OwnSpot }) {
   const { system } = useServices();
   const isOnline = useIsOnline();
   const { status } = useSpotSyncState(spot.id);
-  const { changeSharing, isPending } = useChangeSharing(spot.id);
+  const { changeSharing, pendingFlag } = useChangeSharing(spot.id);
+  const isPending = pendingFlag !== null;
   const [isConfirmingWall, setIsConfirmingWall] = useState(false);
   const isDisabled = !isOnline || isPending || status === 'rejected';
 
@@ -46,7 +47,7 @@ export function SharingControls({ spot }: { spot: OwnSpot }) {
       <SwitchRow
         icon="account-multiple-outline"
         title={t('share.friends')}
-        subtitle={t('share.friendsHint')}
+        subtitle={t(pendingFlag === 'sharedFriends' ? 'share.saving' : 'share.friendsHint')}
         value={spot.sharedFriends}
         isDisabled={isDisabled}
         onChange={(isShared) => changeSharing({ flag: 'sharedFriends', isShared })}
@@ -54,7 +55,7 @@ export function SharingControls({ spot }: { spot: OwnSpot }) {
       <SwitchRow
         icon="earth"
         title={t('share.wall')}
-        subtitle={t('share.wallHint')}
+        subtitle={t(pendingFlag === 'onWall' ? 'share.saving' : 'share.wallHint')}
         value={spot.onWall}
         isDisabled={isDisabled}
         onChange={handleWallChange}
