@@ -11,7 +11,7 @@ import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useAppNavigation } from '@pinecap/mobile/shared/navigation';
 import { spacing } from '@pinecap/mobile/shared/theme';
 import { ContentState, Notice, SearchField, useBottomInset } from '@pinecap/mobile/shared/ui';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 export function SpotList({ spots }: { spots: OwnSpot[] }) {
@@ -21,7 +21,8 @@ export function SpotList({ spots }: { spots: OwnSpot[] }) {
   const formatDistanceTo = useDistanceFormatter();
   const { refreshSpots, isRefreshing } = useRefreshSpots();
   const [query, setQuery] = useState('');
-  const matchingSpots = useMemo(() => searchSpots(spots, query), [spots, query]);
+  const deferredQuery = useDeferredValue(query);
+  const matchingSpots = useMemo(() => searchSpots(spots, deferredQuery), [spots, deferredQuery]);
 
   return (
     <>

@@ -12,11 +12,10 @@ export function replaceSortedSpot(
   oldSpot: OwnSpot | undefined,
   newSpot: OwnSpot | undefined,
 ): OwnSpot[] {
-  if (oldSpot === newSpot) return sortedSpots;
-  const spots = sortedSpots.slice();
-  if (oldSpot) spots.splice(findSortedIndex(spots, oldSpot), 1);
-  if (newSpot) spots.splice(findSortedIndex(spots, newSpot), 0, newSpot);
-  return spots;
+  const spots = oldSpot
+    ? sortedSpots.toSpliced(findSortedIndex(sortedSpots, oldSpot), 1)
+    : sortedSpots;
+  return newSpot ? spots.toSpliced(findSortedIndex(spots, newSpot), 0, newSpot) : spots;
 }
 
 function findSortedIndex(sortedSpots: OwnSpot[], spot: OwnSpot): number {
