@@ -8,7 +8,7 @@ import { encodeOsmFile } from './osm-writer.ts';
 import { createValleyFeatures } from './valley-features.ts';
 import { createGround, findSummits, getLeafType, traceTraverses } from './valley-ground.ts';
 import { convertToOffset, VALLEY_RADIUS_METERS } from './valley-plane.ts';
-import { growStreams } from './valley-streams.ts';
+import { generateStreams } from './valley-streams.ts';
 
 const CELL_DEGREES = 1 / 1024;
 const SUMMIT_RADIUS_CELLS = 9;
@@ -17,7 +17,7 @@ const SUMMIT_RADIUS_CELLS = 9;
 export async function writeSampleValley(outputDirectory: string) {
   const bounds = getSurroundingBounds(SAMPLE_AREA_CENTER, VALLEY_RADIUS_METERS);
   const grid = createAlignedGrid(bounds, CELL_DEGREES);
-  const streams = growStreams();
+  const streams = generateStreams();
   const streamPoints = streams.flatMap(({ points }) => points);
   const cells = createGround(listCellCenters(grid).map(convertToOffset), grid.width, streamPoints);
   const summits = findSummits(cells, grid.width, SUMMIT_RADIUS_CELLS);

@@ -26,7 +26,7 @@ export interface Stream {
 }
 
 /** Grows a drainage network upstream. The first stream is the river. */
-export function growStreams(): Stream[] {
+export function generateStreams(): Stream[] {
   const mouth = { east: -3500, north: -9900, elevation: 930, floorWidthMeters: 170 };
   const candidates: Stream[] = [{ order: 0, heading: 0.32, points: [mouth] }];
   const streams: Stream[] = [];

@@ -20,7 +20,10 @@ export function FeatureTable({ speciesPair }: { speciesPair: Species[] }) {
       <View style={isLargeText ? styles.stackedCells : styles.cells}>
         {speciesPair.map((species) => (
           <View key={species.scientific} accessible style={!isLargeText && styles.cell}>
-            <Text variant="captionStrong" color={isDangerous(species.edibility) ? 'danger' : 'textSecondary'}>
+            <Text
+              variant="captionStrong"
+              color={isDangerous(species.edibility) ? 'danger' : 'textSecondary'}
+            >
               {species.common}
             </Text>
             <Text variant="bodySmall">{species[key]}</Text>

@@ -22,7 +22,11 @@ export function SpeciesColumns({ speciesPair }: { speciesPair: CatalogSpecies[] 
               <Text variant="label" maxFontSizeMultiplier={MAX_NAME_SCALE}>
                 {species.common}
               </Text>
-              <Text variant="scientific" color="textSecondary" maxFontSizeMultiplier={MAX_NAME_SCALE}>
+              <Text
+                variant="scientific"
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_NAME_SCALE}
+              >
                 {species.scientific}
               </Text>
             </View>

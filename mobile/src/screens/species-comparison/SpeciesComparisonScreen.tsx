@@ -1,4 +1,9 @@
-import { type CatalogSpecies, EdibilityNotice, MissingSpeciesState, useCatalog } from '@pinecap/mobile/entities/species';
+import {
+  type CatalogSpecies,
+  EdibilityNotice,
+  MissingSpeciesState,
+  useCatalog,
+} from '@pinecap/mobile/entities/species';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useRouteParams } from '@pinecap/mobile/shared/navigation';
 import { Card, Screen, SectionHeader, Text } from '@pinecap/mobile/shared/ui';

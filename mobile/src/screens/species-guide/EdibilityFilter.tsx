@@ -33,7 +33,10 @@ export function EdibilityFilter({ value, onChange }: EdibilityFilterProps) {
               onPress={() => onChange(option)}
               style={[styles.option, isSelected && styles.selectedOption]}
             >
-              <Text variant="bodySmallStrong" color={isSelected ? 'onActionPrimary' : 'textPrimary'}>
+              <Text
+                variant="bodySmallStrong"
+                color={isSelected ? 'onActionPrimary' : 'textPrimary'}
+              >
                 {t(`guide.filters.${option ?? 'all'}`)}
               </Text>
             </Touchable>

@@ -34,7 +34,10 @@ export function OtherLookalikes({ species }: { species: Species }) {
   const hasDangerousLookalikes = lookalikes.length < species.lookalikes.length;
   return (
     <>
-      <SectionHeader isProminent title={t(hasDangerousLookalikes ? 'page.otherLookalikes' : 'page.lookalikes')} />
+      <SectionHeader
+        isProminent
+        title={t(hasDangerousLookalikes ? 'page.otherLookalikes' : 'page.lookalikes')}
+      />
       <Card style={styles.card}>
         <LookalikeRows scientific={species.scientific} lookalikes={lookalikes.slice(0, rowCount)} />
         {lookalikes.length > rowCount && (
@@ -48,7 +51,13 @@ export function OtherLookalikes({ species }: { species: Species }) {
   );
 }
 
-function LookalikeRows({ scientific, lookalikes }: { scientific: string; lookalikes: Lookalike[] }) {
+function LookalikeRows({
+  scientific,
+  lookalikes,
+}: {
+  scientific: string;
+  lookalikes: Lookalike[];
+}) {
   const navigation = useAppNavigation();
   return lookalikes.map((lookalike) => (
     <SpeciesRow
@@ -56,7 +65,10 @@ function LookalikeRows({ scientific, lookalikes }: { scientific: string; lookali
       species={lookalike}
       description={lookalike.difference}
       onPress={() =>
-        navigation.push('SpeciesComparison', { scientific, lookalikeScientific: lookalike.scientific })
+        navigation.push('SpeciesComparison', {
+          scientific,
+          lookalikeScientific: lookalike.scientific,
+        })
       }
     />
   ));

@@ -9,7 +9,9 @@ export function OtherNames({ species: { otherCommonNames, synonyms } }: { specie
     <>
       <SectionHeader isProminent title={t('page.otherNames')} />
       <Card>
-        {otherCommonNames.length > 0 && <Text variant="bodySmall">{otherCommonNames.join(', ')}</Text>}
+        {otherCommonNames.length > 0 && (
+          <Text variant="bodySmall">{otherCommonNames.join(', ')}</Text>
+        )}
         {synonyms.length > 0 && <Text variant="scientific">{synonyms.join(', ')}</Text>}
       </Card>
     </>

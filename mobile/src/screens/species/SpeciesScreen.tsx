@@ -1,5 +1,11 @@
 import { isDangerous } from '@pinecap/contracts/species';
-import { type CatalogSpecies, EdibilityNotice, MissingSpeciesState, SpeciesFigure, useCatalog } from '@pinecap/mobile/entities/species';
+import {
+  type CatalogSpecies,
+  EdibilityNotice,
+  MissingSpeciesState,
+  SpeciesFigure,
+  useCatalog,
+} from '@pinecap/mobile/entities/species';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useAppNavigation, useRouteParams } from '@pinecap/mobile/shared/navigation';
 import { Button, Screen, Text } from '@pinecap/mobile/shared/ui';

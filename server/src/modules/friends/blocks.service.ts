@@ -4,8 +4,8 @@ import type { CoreDependencies } from '../../core-dependencies.ts';
 import { ApiError } from '../../lib/api-error.ts';
 import { createPage, decodeCursor, getTimeCursor, timeCursorSchema } from '../../lib/pagination.ts';
 import type { RateLimitRule } from '../../lib/rate-limiter.ts';
-import * as repository from './blocks.repository.ts';
 import { lockAccounts } from '../accounts/index.ts';
+import * as repository from './blocks.repository.ts';
 import { deleteFriendship } from './friends.repository.ts';
 
 const BLOCK_LIMIT: RateLimitRule = { name: 'blocking', maxCount: 100, windowSeconds: 86_400 };

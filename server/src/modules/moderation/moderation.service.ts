@@ -3,8 +3,8 @@ import type { CoreDependencies } from '../../core-dependencies.ts';
 import { ApiError, requireFound } from '../../lib/api-error.ts';
 import { OperatorError } from '../../lib/operator-error.ts';
 import type { RateLimitRule } from '../../lib/rate-limiter.ts';
-import { PhotosService } from '../photos/index.ts';
 import { replaceFindWithTombstone } from '../finds/index.ts';
+import { PhotosService } from '../photos/index.ts';
 import * as repository from './moderation.repository.ts';
 
 const REPORT_LIMIT: RateLimitRule = { name: 'reporting', maxCount: 100, windowSeconds: 86_400 };

@@ -12,14 +12,14 @@ type LocateResult = { point: Point; problem?: never } | { point?: never; problem
 /** Runs the GPS until its first fresh fix. */
 function measurePosition(location: LocationService, signal?: AbortSignal): Promise<LocateResult> {
   return new Promise((resolve) => {
-    const timer = setTimeout(() => settleWith({ problem: 'timeout' }), FIX_TIMEOUT_MS);
+    const timer = setTimeout(() => resolveResult({ problem: 'timeout' }), FIX_TIMEOUT_MS);
     const unsubscribe = location.watchPosition(
-      (fix) => isFixFresh(fix) && settleWith({ point: fix.point }),
-      () => settleWith({ problem: 'unavailable' }),
+      (fix) => isFixFresh(fix) && resolveResult({ point: fix.point }),
+      () => resolveResult({ problem: 'unavailable' }),
     );
-    signal?.addEventListener('abort', () => settleWith({ problem: 'timeout' }));
+    signal?.addEventListener('abort', () => resolveResult({ problem: 'timeout' }));
 
-    function settleWith(result: LocateResult) {
+    function resolveResult(result: LocateResult) {
       clearTimeout(timer);
       unsubscribe();
       resolve(result);

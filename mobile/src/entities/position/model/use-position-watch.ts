@@ -1,6 +1,6 @@
 import { type PositionFix, useServices } from '@pinecap/mobile/shared/platform';
 import { focusManager, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { FIX_TIMEOUT_MS, isFixFresh } from './fix-quality';
 import { useLocationPermission } from './use-location-permission';
 
@@ -18,7 +18,7 @@ export function needsSystemSettings(problem: LocationProblem): boolean {
 export function usePositionWatch(onFix: (fix: PositionFix) => void, isEnabled: boolean) {
   const { location } = useServices();
   const { status, requestPermission } = useLocationPermission();
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isAppActive = useIsAppActive();
   const [watchProblem, setWatchProblem] = useState<LocationProblem | null>(null);
   const [attemptCount, setAttemptCount] = useState(0);
   const handleFix = useEffectEvent(onFix);

@@ -1,6 +1,16 @@
 import type { Drawing } from '@pinecap/contracts/species';
-import { CENTER_X, createDiscSurface, createRange, GROUND_Y, type Point, type Surface, traceDots, traceEllipse, traceRays } from './geometry';
-import { darkenColor, drawBody, drawLines, drawPatch, drawShadow, type Layer, } from './layers';
+import {
+  CENTER_X,
+  createDiscSurface,
+  createRange,
+  GROUND_Y,
+  type Point,
+  type Surface,
+  traceDots,
+  traceEllipse,
+  traceRays,
+} from './geometry';
+import { darkenColor, drawBody, drawLines, drawPatch, drawShadow, type Layer } from './layers';
 import { drawPattern } from './patterns';
 
 /** The height of the underside's ellipse relative to its width. Caps are seen from below. */
@@ -8,10 +18,22 @@ const TILT = 0.17;
 
 /** Bézier control points from the apex to the rim, as shares of the cap's radius and height. */
 const PROFILES = {
-  dome: [[0.55, 0], [0.98, 0.42]],
-  boss: [[0.3, 0], [0.02, 0.55]],
-  cone: [[0.22, 0], [0.55, 0.6]],
-  cylinder: [[0.95, 0], [0.85, 0.5]],
+  dome: [
+    [0.55, 0],
+    [0.98, 0.42],
+  ],
+  boss: [
+    [0.3, 0],
+    [0.02, 0.55],
+  ],
+  cone: [
+    [0.22, 0],
+    [0.55, 0.6],
+  ],
+  cylinder: [
+    [0.95, 0],
+    [0.85, 0.5],
+  ],
 } satisfies Record<string, [Point, Point]>;
 
 export interface Proportions {
@@ -72,7 +94,10 @@ function drawStem(color: string, { rimY, stemRadius, baseRadius }: Proportions):
     `C${CENTER_X + baseRadius * 1.25} 74 ${CENTER_X + stemRadius} ${rimY + 14} ` +
     `${CENTER_X + stemRadius} ${rimY + 1} `;
   const top = `Q${CENTER_X} ${rimY - 2} ${CENTER_X - stemRadius} ${rimY + 1} Z`;
-  return [drawBody(traceSide(-1) + rightSide + top, color), drawShadow(`${traceSide(0.35)}${rightSide}Z`)];
+  return [
+    drawBody(traceSide(-1) + rightSide + top, color),
+    drawShadow(`${traceSide(0.35)}${rightSide}Z`),
+  ];
 }
 
 export function drawMushroom(drawing: Drawing, proportions: Proportions): Layer[] {
@@ -82,4 +107,3 @@ export function drawMushroom(drawing: Drawing, proportions: Proportions): Layer[
     ...drawStem(drawing.stemColor, proportions),
   ];
 }
-

@@ -1,6 +1,16 @@
 import type { Drawing } from '@pinecap/contracts/species';
 import { CENTER_X, createDiscSurface, createRange, type Point, traceEllipse } from './geometry';
-import { darkenColor, drawBody, drawLines, drawPatch, drawShadow, type FormRenderer, type Layer, lightenColor, placeCopies } from './layers';
+import {
+  darkenColor,
+  drawBody,
+  drawLines,
+  drawPatch,
+  drawShadow,
+  type FormRenderer,
+  type Layer,
+  lightenColor,
+  placeCopies,
+} from './layers';
 import { drawPattern } from './patterns';
 
 interface Proportions {
@@ -23,7 +33,8 @@ function drawGills(color: string, { radius, rimY, neckY, stemRadius }: Proportio
   const formatControl = (share: number) =>
     `${CENTER_X + share * radius * 0.36} ${rimY + (neckY - rimY) * 0.68}`;
   const formatNeck = (share: number) => `${CENTER_X + share * stemRadius} ${neckY}`;
-  const traceGill = (share: number) => `M${formatRim(share)} Q${formatControl(share)} ${formatNeck(share)}`;
+  const traceGill = (share: number) =>
+    `M${formatRim(share)} Q${formatControl(share)} ${formatNeck(share)}`;
   const outline = `${traceGill(-1)} Q${CENTER_X} ${neckY + 3} ${formatNeck(1)} Q${formatControl(1)} ${formatRim(1)} Z`;
   return [
     drawBody(outline, color),
@@ -71,16 +82,23 @@ function drawToothed(drawing: Drawing): Layer[] {
 }
 
 function drawTrumpet({ capColor, undersideColor, stemColor }: Drawing): Layer[] {
-  const ridges = 'M29 36 Q43 48 46 66 M38 38 Q46 50 48 62 M50 40 V68 M62 38 Q54 50 52 62 M71 36 Q57 48 54 66';
+  const ridges =
+    'M29 36 Q43 48 46 66 M38 38 Q46 50 48 62 M50 40 V68 M62 38 Q54 50 52 62 M71 36 Q57 48 54 66';
   const trumpet = [
     drawBody('M43 58 Q46 74 45 85 Q50 90 55 85 Q54 74 57 58 Z', stemColor),
     drawBody('M20 31 Q41 46 44 68 Q50 72 56 68 Q59 46 80 31 Z', undersideColor),
     drawLines(ridges, darkenColor(undersideColor, 0.28), 1),
-    drawBody('M19 29 C17 21 28 19 34 19 C40 13 50 17 55 17 C64 13 71 19 74 21 C84 22 84 32 76 35 C71 42 62 38 56 40 C48 44 42 39 36 38 C28 40 21 35 19 29 Z', capColor),
+    drawBody(
+      'M19 29 C17 21 28 19 34 19 C40 13 50 17 55 17 C64 13 71 19 74 21 C84 22 84 32 76 35 C71 42 62 38 56 40 C48 44 42 39 36 38 C28 40 21 35 19 29 Z',
+      capColor,
+    ),
     drawPatch('M38 27 Q50 21 63 27 Q51 36 38 27 Z', darkenColor(capColor, 0.3)),
     drawLines('M25 28 Q27 24 35 23.5', lightenColor(capColor, 0.32), 2.2),
   ];
-  return placeCopies(trumpet, [{ offsetX: 18, scale: 0.5, angle: 14 }, { offsetX: -6, angle: -3 }]);
+  return placeCopies(trumpet, [
+    { offsetX: 18, scale: 0.5, angle: 14 },
+    { offsetX: -6, angle: -3 },
+  ]);
 }
 
 export const funnelForms = {

@@ -26,7 +26,9 @@ function readChannel(color: string, offset: number): number {
 /** Mixes two `#RRGGBB` colours. `ratio` is the share of `second`. */
 export function mixColors(first: string, second: string, ratio: number): string {
   const channels = CHANNEL_OFFSETS.map((offset) => {
-    const channel = Math.round(readChannel(first, offset) * (1 - ratio) + readChannel(second, offset) * ratio);
+    const channel = Math.round(
+      readChannel(first, offset) * (1 - ratio) + readChannel(second, offset) * ratio,
+    );
     return channel.toString(16).padStart(2, '0');
   });
   return `#${channels.join('')}`;

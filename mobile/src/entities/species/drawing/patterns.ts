@@ -1,6 +1,21 @@
 import type { Drawing } from '@pinecap/contracts/species';
-import { createRange, scatterPoints, type Surface, traceDots, traceLine, traceRays } from './geometry';
-import { darkenColor, drawBody, drawLines, drawPatch, getContrastingColor, type Layer, lightenColor } from './layers';
+import {
+  createRange,
+  scatterPoints,
+  type Surface,
+  traceDots,
+  traceLine,
+  traceRays,
+} from './geometry';
+import {
+  darkenColor,
+  drawBody,
+  drawLines,
+  drawPatch,
+  getContrastingColor,
+  type Layer,
+  lightenColor,
+} from './layers';
 
 export function drawPattern({ pattern, capColor }: Drawing, surface: Surface): Layer {
   switch (pattern) {
@@ -9,7 +24,9 @@ export function drawPattern({ pattern, capColor }: Drawing, surface: Surface): L
       return { ...drawBody(warts, lightenColor(capColor, 0.85)), strokeWidth: 0.4 };
     }
     case 'scales': {
-      const scales = scatterPoints(surface, 20).map(([x, y]) => `M${x - 2.4} ${y - 1} q2.4 -1.2 4.8 0 q-2.4 4.4 -4.8 0 Z`);
+      const scales = scatterPoints(surface, 20).map(
+        ([x, y]) => `M${x - 2.4} ${y - 1} q2.4 -1.2 4.8 0 q-2.4 4.4 -4.8 0 Z`,
+      );
       return drawPatch(scales.join(' '), darkenColor(capColor, 0.45));
     }
     case 'zones': {

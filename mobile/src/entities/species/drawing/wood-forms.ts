@@ -1,7 +1,27 @@
 import type { Drawing } from '@pinecap/contracts/species';
 import { illustrationColors } from '@pinecap/mobile/shared/theme';
-import { createBallSurface, createDiscSurface, createRange, type Point, scatterPoints, type Surface, traceDots, traceEllipse, traceRays } from './geometry';
-import { darkenColor, drawBody, drawLines, drawPatch, drawShadow, type FormRenderer, type Layer, lightenColor, placeCopies } from './layers';
+import {
+  createBallSurface,
+  createDiscSurface,
+  createRange,
+  type Point,
+  scatterPoints,
+  type Surface,
+  traceDots,
+  traceEllipse,
+  traceRays,
+} from './geometry';
+import {
+  darkenColor,
+  drawBody,
+  drawLines,
+  drawPatch,
+  drawShadow,
+  type FormRenderer,
+  type Layer,
+  lightenColor,
+  placeCopies,
+} from './layers';
 import { drawPattern } from './patterns';
 
 const BARK_COLOR = darkenColor(illustrationColors.mountain, 0.52);
@@ -32,18 +52,30 @@ function drawBracket(drawing: Drawing): Layer[] {
     drawBody('M27 28 C60 26 89 33 89 43 C89 53 58 57 27 56 Q24 42 27 28 Z', drawing.capColor),
     drawPattern(drawing, createFanSurface([26, 42], 60, 14)),
   ];
-  return [...TRUNK, ...placeCopies(shelf, [{ offsetX: -7, offsetY: 9, scale: 0.68 }, { offsetY: -7 }])];
+  return [
+    ...TRUNK,
+    ...placeCopies(shelf, [{ offsetX: -7, offsetY: 9, scale: 0.68 }, { offsetY: -7 }]),
+  ];
 }
 
 function drawOyster(drawing: Drawing): Layer[] {
-  const gills: Surface = (across, outward) => [28 + (34 + across * 26) * outward, 60 - 22 * outward ** 1.4];
+  const gills: Surface = (across, outward) => [
+    28 + (34 + across * 26) * outward,
+    60 - 22 * outward ** 1.4,
+  ];
   const shell = [
     drawBody('M27 54 Q35 48 34 37 H89 C80 54 50 58 28 64 Z', drawing.undersideColor),
     drawLines(traceRays(gills, 8, 0.15, 1), darkenColor(drawing.undersideColor, 0.3)),
-    drawBody('M31 38 C34 20 78 18 90 37 C91 43 82 41 76 42 C68 46 60 41 52 42 C44 44 31 44 31 38 Z', drawing.capColor),
+    drawBody(
+      'M31 38 C34 20 78 18 90 37 C91 43 82 41 76 42 C68 46 60 41 52 42 C44 44 31 44 31 38 Z',
+      drawing.capColor,
+    ),
     drawLines('M41 33 Q47 28 57 28', lightenColor(drawing.capColor, 0.32), 2.4),
   ];
-  return [...TRUNK, ...placeCopies(shell, [{ offsetY: -9 }, { offsetX: -5, offsetY: 14, scale: 0.72 }])];
+  return [
+    ...TRUNK,
+    ...placeCopies(shell, [{ offsetY: -9 }, { offsetX: -5, offsetY: 14, scale: 0.72 }]),
+  ];
 }
 
 function drawHoof({ capColor, undersideColor, pattern }: Drawing): Layer[] {
@@ -52,14 +84,20 @@ function drawHoof({ capColor, undersideColor, pattern }: Drawing): Layer[] {
     drawBody('M27 60 H83 C82 73 44 75 27 70 Z', undersideColor),
     drawBody('M27 24 C54 22 78 40 84 60 C82 68 44 68 27 64 Q23 44 27 24 Z', capColor),
     pattern === 'zones'
-      ? drawLines('M27 36 Q44 39 60 35 M27 46 Q50 50 72 45 M27 56 Q54 60 79 55', darkenColor(capColor, 0.25), 2)
+      ? drawLines(
+          'M27 36 Q44 39 60 35 M27 46 Q50 50 72 45 M27 56 Q54 60 79 55',
+          darkenColor(capColor, 0.25),
+          2,
+        )
       : drawLines('M35 31 Q50 32 61 41', lightenColor(capColor, 0.32), 2.6),
   ];
 }
 
 function drawIcicles({ capColor }: Drawing): Layer[] {
   const drawRow = (y: number, left: number, right: number, count: number) => {
-    const spines = createRange(left, right, count).map((x, index) => `M${x - 3.6} ${y} q3.6 ${38 + (index % 3) * 7} 7.2 0`);
+    const spines = createRange(left, right, count).map(
+      (x, index) => `M${x - 3.6} ${y} q3.6 ${38 + (index % 3) * 7} 7.2 0`,
+    );
     return drawBody(spines.join(' '), capColor);
   };
   return [
@@ -73,12 +111,16 @@ function drawIcicles({ capColor }: Drawing): Layer[] {
 }
 
 function drawCrust({ capColor, undersideColor }: Drawing): Layer[] {
-  const patch = 'M30 70 C29 63 42 64 48 65 C58 62 66 66 74 65 C86 65 85 75 81 79 C80 87 66 83 58 85 C48 87 44 83 37 84 C28 83 32 76 30 70 Z';
+  const patch =
+    'M30 70 C29 63 42 64 48 65 C58 62 66 66 74 65 C86 65 85 75 81 79 C80 87 66 83 58 85 C48 87 44 83 37 84 C28 83 32 76 30 70 Z';
   const crust = [
     ...LOG,
     drawLines(patch, undersideColor, 3),
     drawPatch(patch, capColor),
-    drawPatch(traceDots(scatterPoints(createDiscSurface([56, 75], 27, 9), 30), 1.2, 0.8), darkenColor(capColor, 0.25)),
+    drawPatch(
+      traceDots(scatterPoints(createDiscSurface([56, 75], 27, 9), 30), 1.2, 0.8),
+      darkenColor(capColor, 0.25),
+    ),
   ];
   return placeCopies(crust, [{ offsetX: 5, offsetY: -19, angle: -28, scale: 1.06 }]);
 }
@@ -103,17 +145,38 @@ function drawDiscs({ capColor, undersideColor }: Drawing): Layer[] {
 function drawJelly({ capColor }: Drawing): Layer[] {
   return [
     ...LOG,
-    drawBody('M28 66 C16 60 21 46 30 46 C25 32 40 26 46 32 C50 20 68 24 67 34 C80 30 86 44 78 50 C88 56 82 69 72 68 C60 74 40 73 28 66 Z', capColor),
-    drawLines('M30 46 Q42 46 40 58 Q42 64 48 64 M46 32 Q54 40 48 48 M67 34 Q58 42 62 50 Q62 58 55 58 M78 50 Q68 52 70 61', darkenColor(capColor, 0.3), 1.5),
-    drawLines('M33 40 Q35 34 40 35 M53 31 Q57 28 61 31 M27 56 Q27 52 31 52 M71 39 Q75 39 76 43', lightenColor(capColor, 0.45), 2),
+    drawBody(
+      'M28 66 C16 60 21 46 30 46 C25 32 40 26 46 32 C50 20 68 24 67 34 C80 30 86 44 78 50 C88 56 82 69 72 68 C60 74 40 73 28 66 Z',
+      capColor,
+    ),
+    drawLines(
+      'M30 46 Q42 46 40 58 Q42 64 48 64 M46 32 Q54 40 48 48 M67 34 Q58 42 62 50 Q62 58 55 58 M78 50 Q68 52 70 61',
+      darkenColor(capColor, 0.3),
+      1.5,
+    ),
+    drawLines(
+      'M33 40 Q35 34 40 35 M53 31 Q57 28 61 31 M27 56 Q27 52 31 52 M71 39 Q75 39 76 43',
+      lightenColor(capColor, 0.45),
+      2,
+    ),
   ];
 }
 
 function drawEar({ capColor, undersideColor }: Drawing): Layer[] {
   return [
-    drawBody('M44 87 C22 78 16 48 28 30 C40 12 74 14 79 36 C83 54 66 60 64 72 C62 86 52 89 44 87 Z', capColor),
-    drawPatch('M46 78 C30 70 27 48 35 36 C44 23 67 24 70 38 C72 50 58 56 56 68 Q54 80 46 78 Z', darkenColor(undersideColor, 0.15)),
-    drawLines('M47 72 Q38 56 46 42 Q52 34 61 37 M44 56 Q50 48 58 48', darkenColor(capColor, 0.15), 1.8),
+    drawBody(
+      'M44 87 C22 78 16 48 28 30 C40 12 74 14 79 36 C83 54 66 60 64 72 C62 86 52 89 44 87 Z',
+      capColor,
+    ),
+    drawPatch(
+      'M46 78 C30 70 27 48 35 36 C44 23 67 24 70 38 C72 50 58 56 56 68 Q54 80 46 78 Z',
+      darkenColor(undersideColor, 0.15),
+    ),
+    drawLines(
+      'M47 72 Q38 56 46 42 Q52 34 61 37 M44 56 Q50 48 58 48',
+      darkenColor(capColor, 0.15),
+      1.8,
+    ),
     drawLines('M27 42 Q31 28 42 23', lightenColor(capColor, 0.32), 2),
   ];
 }
@@ -123,7 +186,13 @@ function drawCushion(drawing: Drawing): Layer[] {
     drawBody('M28 82 C18 46 82 46 72 82 Q50 91 28 82 Z', drawing.capColor),
     drawPattern(drawing, createBallSurface([50, 73], 21, 16)),
   ];
-  return [...LOG, ...placeCopies(cushion, [{ offsetX: -3, offsetY: -19 }, { offsetX: 23, offsetY: -13, scale: 0.55 }])];
+  return [
+    ...LOG,
+    ...placeCopies(cushion, [
+      { offsetX: -3, offsetY: -19 },
+      { offsetX: 23, offsetY: -13, scale: 0.55 },
+    ]),
+  ];
 }
 
 export const woodForms = {

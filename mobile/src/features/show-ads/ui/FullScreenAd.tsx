@@ -1,4 +1,5 @@
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
+import { useIsAppActive } from '@pinecap/mobile/shared/lib';
 import { createUseStyles, radii, spacing } from '@pinecap/mobile/shared/theme';
 import { Button, IconButton, Tag, Text, useBackButton } from '@pinecap/mobile/shared/ui';
 import { StatusBar } from 'expo-status-bar';
@@ -6,7 +7,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AdPresentation } from '../model/full-screen-ad';
-import { useIsAppActive } from '@pinecap/mobile/shared/lib';
 import { useShownAd } from '../model/use-shown-ad';
 import { ReportAdSheet } from './ReportAdSheet';
 
