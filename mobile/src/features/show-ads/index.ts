@@ -1,4 +1,3 @@
-export type { AdOutcome } from './model/full-screen-ad';
 export { usePlayVideoAd } from './model/use-play-video-ad';
 export { AdBanner } from './ui/AdBanner';
 export { ContentUnderAds, FullScreenAdHost } from './ui/FullScreenAdHost';

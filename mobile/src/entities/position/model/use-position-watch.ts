@@ -1,5 +1,6 @@
+import { useIsAppActive } from '@pinecap/mobile/shared/lib';
 import { type PositionFix, useServices } from '@pinecap/mobile/shared/platform';
-import { focusManager, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { FIX_TIMEOUT_MS, isFixFresh } from './fix-quality';
 import { useLocationPermission } from './use-location-permission';
