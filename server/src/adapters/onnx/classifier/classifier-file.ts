@@ -28,6 +28,7 @@ const headerSchema = z.object({
   mushroomModel: z.object({ weights: matrixEntrySchema, bias: z.number() }),
   projection: z.object({ center: matrixEntrySchema, components: matrixEntrySchema }),
   speciesWeights: matrixEntrySchema,
+  speciesBiases: matrixEntrySchema,
   tokenMeans: matrixEntrySchema,
   weightsSha256: z.string(),
   speciesNames: z.array(z.string()),
@@ -59,6 +60,7 @@ export async function writeClassifier(
       components: appendMatrix(projection.components),
     },
     speciesWeights: appendMatrix(classifier.speciesWeights),
+    speciesBiases: appendMatrix([classifier.speciesBiases]),
     tokenMeans: appendMatrix(classifier.tokenMeans),
     weightsSha256: computeHash(weights),
     speciesNames: classifier.speciesNames,
@@ -110,6 +112,7 @@ function decodeClassifier(header: Header, weights: ArrayBuffer): Classifier {
       components: readMatrix(projection.components),
     },
     speciesWeights: readMatrix(header.speciesWeights),
+    speciesBiases: readMatrix(header.speciesBiases)[0]!,
     tokenMeans: readMatrix(header.tokenMeans),
   };
 }

@@ -21,8 +21,9 @@ export interface Projection {
 export interface SpeciesModel {
   speciesNames: string[];
   projection: Projection;
-  /** One row per species. Its product with a projected embedding is the species' score. */
+  /** One row per species. A score is its product with a projected embedding, plus the bias. */
   speciesWeights: Matrix;
+  speciesBiases: Vector;
   /** One row per species: the direction of its mean last class token, before any projection. */
   tokenMeans: Matrix;
 }

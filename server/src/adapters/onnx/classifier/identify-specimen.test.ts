@@ -8,6 +8,7 @@ const CLASSIFIER: Classifier = {
   speciesNames: ['Agaricus campestris', 'Agaricus arvensis', 'Amanita virosa'],
   projection: { center: new Float32Array(4), components: SPECIES_AXES },
   speciesWeights: SPECIES_AXES.map((axis) => axis.subarray(0, 3)),
+  speciesBiases: new Float32Array(3),
   tokenMeans: SPECIES_AXES,
   inverseTemperature: 20,
   confidenceModel: { weights: Float32Array.of(0.8, 0, 0.5), bias: -0.5 },
@@ -37,6 +38,10 @@ describe('one photo', () => {
 
   it('that is unambiguous has no other plausible species', () => {
     expect(identifyPhotos(FIELD_MUSHROOM)?.plausibleSpecies).toEqual(['Agaricus campestris']);
+  });
+
+  it('that is uncertain makes an improbable species plausible', () => {
+    expect(identifyPhotos(EITHER_AGARICUS)?.plausibleSpecies).toContain('Amanita virosa');
   });
 
   it('has alternatives below the match, also when calibration lowers the match', () => {

@@ -1,4 +1,4 @@
-import { MAX_CANDIDATES } from '@pinecap/contracts/analyses';
+import { MAX_CANDIDATES, MIN_RELIABLE_CONFIDENCE } from '@pinecap/contracts/analyses';
 import type { Candidate, Identification } from '../../../modules/analyses/identifier.ts';
 import { computeDotProduct, type Vector } from '../vectors.ts';
 import { type Classifier, predictProbability, projectEmbedding } from './classifier.ts';
@@ -6,8 +6,9 @@ import { rankSpecies } from './rank-species.ts';
 
 /** Objects and blank frames stay below this cosine to every species. */
 const MIN_TOKEN_SIMILARITY = 0.25;
-const MIN_MUSHROOM_PROBABILITY = 0.5;
+const MIN_MUSHROOM_PROBABILITY = 0.45;
 const MIN_PLAUSIBLE_PROBABILITY = 0.005;
+const MAX_RUNNERS_UP = 20;
 
 /** Identifies one specimen from the `embeddings` of its photos, newest first. */
 export function identifySpecimen(
@@ -40,15 +41,30 @@ function classifyPhotos(classifier: Classifier, projectedPhotos: Vector[]): Iden
   const ranking = rankSpecies(classifier, classifier.inverseTemperature, projectedPhotos);
   const [best, ...others] = ranking.candidates as [Candidate, ...Candidate[]];
   const confidence = predictProbability(classifier.confidenceModel, ranking.confidenceFeatures);
-  // The first term keeps each alternative below the match. The second keeps the sum at most 1.
-  const scale = Math.min(confidence / best.probability, (1 - confidence) / (1 - best.probability));
-  const runnersUp = others.filter(({ probability }) => probability >= MIN_PLAUSIBLE_PROBABILITY);
+  const match = { scientific: best.scientific, probability: confidence };
+  // This scale gives the other species all of the chance that the match is wrong.
+  const remainderScale = (1 - confidence) / (1 - best.probability);
+  const runnersUp = selectPlausible(scaleCandidates(others, remainderScale), confidence);
+  // Part of that chance belongs to unknown species, and no alternative may show above the match.
+  const displayScale = Math.min(remainderScale, confidence / best.probability);
   return {
-    match: { scientific: best.scientific, probability: confidence },
-    alternatives: others
-      .slice(0, MAX_CANDIDATES - 1)
-      .map(({ scientific, probability }) => ({ scientific, probability: probability * scale })),
-    plausibleSpecies: [best, ...runnersUp].map(({ scientific }) => scientific),
+    match,
+    alternatives: scaleCandidates(others, displayScale).slice(0, MAX_CANDIDATES - 1),
+    plausibleSpecies: [match, ...runnersUp].map(({ scientific }) => scientific),
     photoCount: projectedPhotos.length,
   };
+}
+
+function scaleCandidates(candidates: Candidate[], factor: number): Candidate[] {
+  return candidates.map(({ scientific, probability }) => ({
+    scientific,
+    probability: probability * factor,
+  }));
+}
+
+/** When the match is uncertain, a small probability is no evidence against a nearby species. */
+function selectPlausible(candidates: Candidate[], confidence: number): Candidate[] {
+  const nearest = candidates.slice(0, MAX_RUNNERS_UP);
+  if (100 * confidence < MIN_RELIABLE_CONFIDENCE) return nearest;
+  return nearest.filter(({ probability }) => probability >= MIN_PLAUSIBLE_PROBABILITY);
 }

@@ -1,5 +1,6 @@
 import type { Candidate } from '../../../modules/analyses/identifier.ts';
 import {
+  addScaled,
   averageVectors,
   computeNorm,
   computeSoftmax,
@@ -20,16 +21,20 @@ const MAX_PROBABILITY = 0.9999;
 /** Brings the features that lie between 0 and 1 to the range of the log odds. */
 const FEATURE_SCALE = 10;
 
+export function scoreSpecies(model: SpeciesModel, projectedPhoto: Vector): Vector {
+  return addScaled(multiplyByVector(model.speciesWeights, projectedPhoto), model.speciesBiases, 1);
+}
+
 /** Ranks the species for one specimen, given the projected embedding of each of its photos. */
 export function rankSpecies(
-  { speciesNames, speciesWeights }: SpeciesModel,
+  model: SpeciesModel,
   inverseTemperature: number,
   projectedPhotos: Vector[],
 ): Ranking {
   const mean = averageVectors(projectedPhotos);
-  const scores = multiplyByVector(speciesWeights, normalizeVector(mean));
+  const scores = scoreSpecies(model, normalizeVector(mean));
   const probabilities = computeSoftmax(scores, inverseTemperature);
-  const candidates = speciesNames
+  const candidates = model.speciesNames
     .map((scientific, index) => ({
       scientific,
       probability: Math.min(probabilities[index]!, MAX_PROBABILITY),

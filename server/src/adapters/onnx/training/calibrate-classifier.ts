@@ -5,13 +5,13 @@ import {
   projectEmbedding,
   type SpeciesModel,
 } from '../classifier/classifier.ts';
-import { rankSpecies } from '../classifier/rank-species.ts';
-import { computeSoftmax, multiplyByVector } from '../vectors.ts';
+import { rankSpecies, scoreSpecies } from '../classifier/rank-species.ts';
+import { computeSoftmax } from '../vectors.ts';
 import type { Sample } from './dataset.ts';
 import { fitLogisticModel } from './logistic-regression.ts';
 import { listMultiPhotoSpecimens } from './sample-groups.ts';
 
-const INVERSE_TEMPERATURES = Array.from({ length: 21 }, (_, index) => 10 + index);
+const INVERSE_TEMPERATURES = Array.from({ length: 31 }, (_, index) => 10 + index);
 const CONFIDENCE_PENALTY = 0.005;
 const MUSHROOM_PENALTY = 0.003;
 
@@ -56,7 +56,7 @@ function fitInverseTemperature(model: SpeciesModel, projectedSamples: Sample[]):
   const knownPhotos = projectedSamples
     .map(({ scientificName, embedding }) => ({
       speciesIndex: model.speciesNames.indexOf(scientificName),
-      scores: multiplyByVector(model.speciesWeights, embedding),
+      scores: scoreSpecies(model, embedding),
     }))
     .filter(({ speciesIndex }) => speciesIndex >= 0);
   const losses = INVERSE_TEMPERATURES.map((inverseTemperature) =>

@@ -3,8 +3,8 @@ import { type Matrix, scaleVector } from '../vectors.ts';
 import { computeTrace, invertMatrix, multiplyMatrices, transposeMatrix } from './linear-algebra.ts';
 
 /** The weight of the identity matrix in the covariance estimate. */
-const COVARIANCE_SHRINKAGE = 0.4;
-const MAX_COMPONENT_COUNT = 512;
+const COVARIANCE_SHRINKAGE = 0.25;
+const MAX_COMPONENT_COUNT = 384;
 /** Smaller eigenvalues are rounding noise, which a data set with few species would amplify. */
 const MIN_EIGENVALUE = 0.01;
 

@@ -3,17 +3,19 @@ import {
   addScaled,
   averageVectors,
   type Matrix,
+  multiplyByVector,
   normalizeVector,
-  scaleVector,
   subtractVectors,
+  type Vector,
 } from '../vectors.ts';
 import type { Sample } from './dataset.ts';
 import { fitComponents } from './fit-projection.ts';
 import { multiplyMatrices, transposeMatrix } from './linear-algebra.ts';
-import { groupByKey } from './sample-groups.ts';
+import { groupBySpecies, shrinkTowardGenus, type SpeciesGroup } from './species-groups.ts';
 
-/** The mean of a species' genus counts as this many photos of the species. */
-const GENUS_PRIOR_PHOTO_COUNT = 1.5;
+const PHOTO_COUNT_WEIGHT = 0.02;
+const HUBNESS_WEIGHT = 0.2;
+const HUBNESS_NEIGHBOR_COUNT = 10;
 
 /** Fits everything that depends on the species. `tokenSize` is the length of one class token. */
 export async function fitSpeciesModel(samples: Sample[], tokenSize: number): Promise<SpeciesModel> {
@@ -26,35 +28,29 @@ export async function fitSpeciesModel(samples: Sample[], tokenSize: number): Pro
   const components = await fitComponents(shrinkTowardGenus(groups), residuals);
 
   const projected = await multiplyMatrices(centered, transposeMatrix(components));
+  const projectedGroups = groupBySpecies(samples, projected.map(normalizeVector));
+  const speciesWeights = shrinkTowardGenus(projectedGroups);
   return {
     speciesNames: groups.map(({ name }) => name),
     projection: { center, components },
-    speciesWeights: shrinkTowardGenus(groupBySpecies(samples, projected.map(normalizeVector))),
+    speciesWeights,
+    speciesBiases: computeBiases(projectedGroups, speciesWeights),
     tokenMeans: groups.map(({ mean }) =>
       normalizeVector(addScaled(mean.slice(), center, 1).subarray(-tokenSize)),
     ),
   };
 }
 
-/** `vectors` has one row per sample. */
-function groupBySpecies(samples: Sample[], vectors: Matrix) {
-  const indexesByName = groupByKey([...samples.keys()], (index) => samples[index]!.scientificName);
-  return [...indexesByName].map(([name, indexes]) => {
-    const speciesVectors = indexes.map((index) => vectors[index]!);
-    const genus = name.split(' ')[0]!;
-    return { name, genus, vectors: speciesVectors, mean: averageVectors(speciesVectors) };
-  });
-}
-
-/** Returns the direction of each species. The fewer photos it has, the nearer it is to its genus. */
-function shrinkTowardGenus(groups: ReturnType<typeof groupBySpecies>): Matrix {
-  const groupsByGenus = groupByKey(groups, ({ genus }) => genus);
-  return groups.map((group) => {
-    const genusGroups = groupsByGenus.get(group.genus)!;
-    const sum = scaleVector(group.mean, group.vectors.length);
-    for (const other of genusGroups) {
-      if (other !== group) addScaled(sum, other.mean, GENUS_PRIOR_PHOTO_COUNT / genusGroups.length);
-    }
-    return normalizeVector(sum);
+/**
+ * Raises a species that is photographed often. Lowers a hub, a species near many others, which
+ * would otherwise be the best match for their photos too.
+ */
+function computeBiases(groups: SpeciesGroup[], directions: Matrix): Vector {
+  return Float32Array.from(groups, ({ photoCount }, index) => {
+    const cosines = multiplyByVector(directions, directions[index]!).sort().reverse();
+    // The largest cosine is that of the species with itself.
+    const neighborCosines = cosines.subarray(1, HUBNESS_NEIGHBOR_COUNT + 1);
+    const hubness = neighborCosines.reduce((sum, cosine) => sum + cosine) / neighborCosines.length;
+    return PHOTO_COUNT_WEIGHT * Math.log1p(photoCount) - HUBNESS_WEIGHT * hubness;
   });
 }
