@@ -51,6 +51,8 @@ describe('native configuration', async () => {
     expect(
       Object.keys(ios.infoPlist)
         .filter((key) => key.endsWith('UsageDescription'))
+        // Expo's dev launcher adds this key, and a build phase that removes it from release builds.
+        .filter((key) => key !== 'NSLocalNetworkUsageDescription')
         .sort(),
     ).toEqual([
       'NSCameraUsageDescription',

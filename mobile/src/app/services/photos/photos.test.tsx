@@ -10,7 +10,7 @@ const PICKER_RESULT = {
 };
 
 const mockFiles = new Map<string, ArrayBuffer>();
-const mockPaths = { document: '' };
+const mockPaths = { document: '', cache: 'file:///app/cache' };
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
@@ -143,6 +143,14 @@ test('deleteAllFiles leaves no file', async () => {
   await photos.storePhoto(HEIC_URI);
 
   await photos.deleteAllFiles();
+
+  expect(mockFiles.size).toBe(0);
+});
+
+test('deleteAllFiles deletes an original that the picker cached', async () => {
+  mockFiles.set(`${mockPaths.cache}/ImagePicker/original.heic`, new ArrayBuffer(1));
+
+  await createPhotoService().deleteAllFiles();
 
   expect(mockFiles.size).toBe(0);
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useServices } from '@pinecap/mobile/shared/platform';
-import { spacing } from '@pinecap/mobile/shared/theme';
 import {
   Avatar,
   Button,
@@ -10,7 +9,10 @@ import {
   showToast,
   Text,
 } from '@pinecap/mobile/shared/ui';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+
+/** Two groups with their dashes. */
+const LINE_PATTERN = /(\w{4}-){2}/g;
 
 export function NewRecoveryCode({ code, onDone }: { code: string; onDone: () => void }) {
   const { t } = useTranslation('account');
@@ -28,13 +30,9 @@ export function NewRecoveryCode({ code, onDone }: { code: string; onDone: () => 
         <Text variant="caption" color="textSecondary">
           {t('recoveryCode.createdHeading')}
         </Text>
-        <View style={styles.groups}>
-          {code.split('-').map((group, index) => (
-            <Text key={index} variant="code" align="center" style={styles.group}>
-              {group}
-            </Text>
-          ))}
-        </View>
+        <Text variant="code" align="center">
+          {code.replace(LINE_PATTERN, '$&\n')}
+        </Text>
       </Card>
       <Notice
         tone="warning"
@@ -54,14 +52,4 @@ export function NewRecoveryCode({ code, onDone }: { code: string; onDone: () => 
   );
 }
 
-const styles = StyleSheet.create({
-  card: { alignItems: 'center' },
-  groups: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.xs,
-  },
-  group: { minWidth: '40%' },
-});
+const styles = StyleSheet.create({ card: { alignItems: 'center' } });
