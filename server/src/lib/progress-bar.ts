@@ -5,6 +5,7 @@ export function startProgressBar(label: string, total: number): SingleBar {
   const bar = new SingleBar(
     {
       format: `${label} {bar} {percentage}% ({value}/{total})`,
+      barsize: 20,
       noTTYOutput: true,
       notTTYSchedule: 10_000,
     },

@@ -61,4 +61,6 @@ export interface MapViewProps {
 export interface MapService {
   /** A satellite map that fills its parent. */
   MapView: ComponentType<MapViewProps>;
+  /** Where a first launch opens without a position, in place of the overview of Europe. */
+  defaultCamera?: MapCamera;
 }

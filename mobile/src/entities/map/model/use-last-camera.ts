@@ -1,4 +1,4 @@
-import type { MapCamera } from '@pinecap/mobile/shared/platform';
+import { type MapCamera, useServices } from '@pinecap/mobile/shared/platform';
 import { type Preference, usePreference } from '@pinecap/mobile/shared/storage';
 import { createFlatCamera } from '../lib/map-camera';
 
@@ -15,7 +15,8 @@ export function useStoredCamera() {
   return usePreference(cameraPreference);
 }
 
-/** Returns where the Map screen was left, or an overview of Europe. */
+/** Returns where the Map screen was left, or the default camera. */
 export function useLastCamera(): MapCamera {
-  return useStoredCamera()[0] ?? EUROPE_OVERVIEW;
+  const { defaultCamera = EUROPE_OVERVIEW } = useServices().map;
+  return useStoredCamera()[0] ?? defaultCamera;
 }

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Handles Android's back button while `isEnabled`. The handler that was enabled last wins. */
 export function useBackButton(onPress: () => void, isEnabled = true): void {
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!isEnabled || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handlePress();
       return true;
