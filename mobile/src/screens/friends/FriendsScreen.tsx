@@ -5,8 +5,17 @@ import { FriendCodeCard } from '@pinecap/mobile/features/share-friend-code';
 import { useTranslation } from '@pinecap/mobile/shared/i18n';
 import { useAppNavigation } from '@pinecap/mobile/shared/navigation';
 import { useRefreshControl } from '@pinecap/mobile/shared/paging';
-import { ContentState, QueryState, Screen, SectionHeader } from '@pinecap/mobile/shared/ui';
+import { spacing } from '@pinecap/mobile/shared/theme';
+import {
+  ContentState,
+  QueryState,
+  Screen,
+  SectionHeader,
+  useBottomInset,
+} from '@pinecap/mobile/shared/ui';
 import { useEffect } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 export function FriendsScreen() {
   const { t } = useTranslation('friends');
@@ -14,24 +23,38 @@ export function FriendsScreen() {
   const friends = query.data;
   const refreshControl = useRefreshControl(query.refetch);
   useMarkSeenOnLeave(friends);
-  return (
-    <Screen title={t('title')} refreshControl={refreshControl}>
+  const paddingBottom = useBottomInset() + spacing.lg;
+
+  const header = (
+    <View style={styles.header}>
       <FriendCodeCard />
       <AddFriendForm />
-      {friends?.length === 0 ? (
-        <ContentState
-          icon="account-multiple-outline"
-          title={t('list.emptyTitle')}
-          message={t('list.emptyMessage')}
-        />
-      ) : (
-        <SectionHeader title={t('list.title')} />
-      )}
-      {!friends && <QueryState query={query} skeletonRowCount={2} />}
-      {friends &&
-        [...friends]
-          .sort(compareFriends)
-          .map((friend) => <FriendRow key={friend.id} friend={friend} />)}
+      {friends?.length !== 0 && <SectionHeader title={t('list.title')} />}
+    </View>
+  );
+  const emptyState = (
+    <ContentState
+      icon="account-multiple-outline"
+      title={t('list.emptyTitle')}
+      message={t('list.emptyMessage')}
+    />
+  );
+  return (
+    <Screen title={t('title')} isScrollable={false}>
+      <FlatList
+        data={friends && [...friends].sort(compareFriends)}
+        renderItem={({ item }) => <FriendRow friend={item} />}
+        renderScrollComponent={(props) => (
+          <KeyboardAwareScrollView bottomOffset={spacing.xxl} {...props} />
+        )}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          friends ? emptyState : <QueryState query={query} skeletonRowCount={2} />
+        }
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      />
     </Screen>
   );
 }
@@ -50,3 +73,8 @@ function useMarkSeenOnLeave(friends: Friend[] | undefined): void {
     return navigation.addListener('beforeRemove', () => markFriendsSeen(newFriendIds));
   }, [friends, navigation, markFriendsSeen]);
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.page },
+  header: { gap: spacing.md },
+});
