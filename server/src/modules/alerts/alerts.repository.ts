@@ -46,12 +46,3 @@ export async function findLastAlertAt(database: Database, accountId: string) {
     .executeTakeFirst();
   return state?.lastAlertAt ?? null;
 }
-
-export async function getTimeZone(database: Database, accountId: string): Promise<string> {
-  const { timeZone } = await database
-    .selectFrom('accounts')
-    .select('timeZone')
-    .where('id', '=', accountId)
-    .executeTakeFirstOrThrow();
-  return timeZone;
-}

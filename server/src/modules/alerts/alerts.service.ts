@@ -8,6 +8,7 @@ import type { Point } from '@pinecap/contracts/common';
 import type { CoreDependencies } from '../../core-dependencies.ts';
 import { ApiError } from '../../lib/api-error.ts';
 import type { RateLimitRule } from '../../lib/rate-limiter.ts';
+import { AccountsService } from '../accounts/index.ts';
 import { decideAlert } from './alert-rule.ts';
 import { countDaysSince, getSendWindow } from './alert-schedule.ts';
 import * as repository from './alerts.repository.ts';
@@ -38,7 +39,7 @@ export class AlertsService {
   /** Returns the decision of today's run for an alert area centred on `point`. */
   async getConditions(accountId: string, point: Point): Promise<AlertDecision> {
     const { database, getTime } = this.dependencies;
-    const timeZone = await repository.getTimeZone(database, accountId);
+    const { timeZone } = await new AccountsService(this.dependencies).getAccount(accountId);
     const lastAlertAt = await repository.findLastAlertAt(database, accountId);
     const { date, scheduledAt } = getSendWindow(getTime(), timeZone);
     return decideAlert({
